@@ -1,0 +1,2 @@
+export { type Fix, fixFrom } from '@meetup-eta/travel';
+export type * from './ports';

@@ -1,0 +1,75 @@
+import { goesLiveAt, isOver, stateAt } from './lifecycle';
+import type { Meetup, MeetupState, Participant, Role, View } from './model';
+import type { Instant } from './time';
+
+/** A meetup before the access rules and the time have been applied to it. */
+export type MeetupRecord = Required<Omit<Meetup, 'state'>>;
+
+export interface Membership {
+  role: Role;
+  joinedLiveAt: Instant | null;
+  left: boolean;
+}
+
+/** What someone may see of a meetup: nothing, the plan alone, or the plan and its people. */
+export type Access = 'none' | 'plan' | 'group';
+
+/** The one access rule. HTTP, the socket and pushes all ask it. */
+export function accessTo(state: MeetupState, membership: Membership | undefined): Access {
+  if (!membership || membership.left) return 'none';
+  return state === 'live' && membership.joinedLiveAt !== null ? 'group' : 'plan';
+}
+
+/** What a code reveals. Fields are named one by one, so a new column stays private by default. */
+export function planOf(record: MeetupRecord, now: Instant): Meetup {
+  const state = stateAt(record, now);
+  return {
+    id: record.id,
+    code: record.code,
+    destName: record.destName,
+    destAddress: record.destAddress,
+    destLat: record.destLat,
+    destLon: record.destLon,
+    title: record.title,
+    note: record.note,
+    mode: record.mode,
+    timeZone: record.timeZone,
+    startsAt: record.startsAt,
+    state,
+    liveAt: state === 'live' ? goesLiveAt(record) : record.liveAt,
+    endedAt: isOver(state) ? (record.endedAt ?? record.expiresAt) : null,
+    expiresAt: record.expiresAt,
+    updatedAt: record.updatedAt,
+    arrivalRadius: record.arrivalRadius,
+    locked: record.locked,
+    repeatsWeekly: record.repeatsWeekly,
+    fieldId: record.fieldId,
+  };
+}
+
+export interface Group {
+  /** Members who have joined live, in that order. */
+  participants: Participant[];
+  /** Members who have not left, the host included. */
+  memberCount: number;
+}
+
+export function viewFor(
+  viewer: Membership | undefined,
+  record: MeetupRecord,
+  group: Group,
+  now: Instant,
+): View | null {
+  const meetup = planOf(record, now);
+  const access = accessTo(meetup.state, viewer);
+  if (!viewer || access === 'none') return null;
+
+  const isHost = viewer.role === 'host';
+  const joinedLive = access === 'group';
+  return {
+    meetup: joinedLive || isHost ? { ...meetup, hostId: record.hostId } : meetup,
+    participants: joinedLive ? group.participants : [],
+    me: { role: viewer.role, joinedLive },
+    ...(isHost && meetup.state === 'scheduled' && { savedCount: group.memberCount - 1 }),
+  };
+}

@@ -1,0 +1,58 @@
+export const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
+export const CODE_LENGTH = 6;
+export const APP_SCHEME = 'meetupeta';
+
+const SEPARATORS = /[\s\p{Pd}\p{Cf}\u2212]/gu;
+const LOOKALIKE = /[0O1IL]/;
+const LINK =
+  /(?:(https?:\/\/[^\s/]+)|meetupeta:\/)\/join\/([a-z0-9-]+)\/?(?:\?server=([^\s&#]+))?/i;
+const LABELLED_CODE = /\bcode\b(?: is)?\W{1,3}([a-z0-9]{3}[ -]?[a-z0-9]{3})\b/i;
+
+/** `randomBelow` must be a secure source: a code is all that guards an invitation. */
+export function generateCode(randomBelow: (bound: number) => number): string {
+  return Array.from({ length: CODE_LENGTH }, () =>
+    CODE_ALPHABET.charAt(randomBelow(CODE_ALPHABET.length)),
+  ).join('');
+}
+
+export interface CodeReading {
+  /** The valid characters so far. */
+  code: string;
+  complete: boolean;
+  /** Why some of the input was turned away. */
+  problem: 'lookalike' | 'invalid' | 'too_long' | null;
+  /** The server that a pasted link names. */
+  server: string | null;
+}
+
+/** Reads a code as people type or paste it: in any case, spaced, in a link or in a whole message. */
+export function readCode(input: string): CodeReading {
+  const text = input.normalize('NFKC');
+  const link = LINK.exec(text);
+  const written = link?.[2] ?? LABELLED_CODE.exec(text)?.[1] ?? text;
+  const characters = [...written.replace(SEPARATORS, '').toUpperCase()];
+  const valid = characters.filter((character) => CODE_ALPHABET.includes(character));
+  const problem = problemWith(characters, valid);
+  return {
+    code: valid.slice(0, CODE_LENGTH).join(''),
+    complete: !problem && valid.length === CODE_LENGTH,
+    problem,
+    server: link?.[1] ?? (new URLSearchParams(`server=${link?.[3] ?? ''}`).get('server') || null),
+  };
+}
+
+function problemWith(characters: string[], valid: string[]): CodeReading['problem'] {
+  if (valid.length > CODE_LENGTH) return 'too_long';
+  if (valid.length === characters.length) return null;
+  return characters.some((character) => LOOKALIKE.test(character)) ? 'lookalike' : 'invalid';
+}
+
+/** Opens the phone app where it claims the server's domain, and the web app everywhere else. */
+export function invitationLink(server: string, code: string): string {
+  return `${server}/join/${code}`;
+}
+
+/** Opens the phone app, whichever server it was built for. */
+export function appLink(server: string, code: string): string {
+  return `${APP_SCHEME}://join/${code}?server=${encodeURIComponent(server)}`;
+}

@@ -1,0 +1,66 @@
+import type { LiveStatus, Status } from './model';
+import { type Instant, MINUTE } from './time';
+
+export const STALE_AFTER = 5 * MINUTE;
+
+/** Only someone who is still expected has a time, and only a time can go stale. */
+export function isExpected(status: Status): boolean {
+  return status === 'waiting' || status === 'on_the_way';
+}
+
+export function isStale({ status, updatedAt }: LiveStatus, now: Instant): boolean {
+  return isExpected(status) && now - updatedAt > STALE_AFTER;
+}
+
+export interface GroupTime {
+  everyoneHere: boolean;
+  /** The last expected arrival, never in the past. Null when nobody has a time. */
+  at: Instant | null;
+  /** Whether that last arrival rests on old news. */
+  stale: boolean;
+  /** Everyone is in exactly one of these four. */
+  counts: { here: number; onTheWay: number; waiting: number; withoutTime: number };
+}
+
+export function groupTimeOf(statuses: readonly LiveStatus[], now: Instant): GroupTime {
+  const counts = { here: 0, onTheWay: 0, waiting: 0, withoutTime: 0 };
+  let latest: Instant | null = null;
+  let stale = false;
+  for (const each of statuses) {
+    if (each.status === 'arrived') counts.here++;
+    else if (each.status === 'paused' || each.etaAt === null) counts.withoutTime++;
+    else {
+      counts[each.status === 'waiting' ? 'waiting' : 'onTheWay']++;
+      if (latest !== null && each.etaAt <= latest) continue;
+      latest = each.etaAt;
+      stale = isStale(each, now);
+    }
+  }
+  return {
+    everyoneHere: statuses.length > 0 && counts.here === statuses.length,
+    at: latest === null ? null : Math.max(latest, now),
+    stale,
+    counts,
+  };
+}
+
+/** From this size on, one straggler says little about when things can begin. */
+export const LARGE_GROUP = 12;
+const MOST_OF_A_GROUP = 0.75;
+
+/** When three quarters of a large group will be there, as in "45 of 60 here by 15:10". */
+export function mostHereBy(
+  statuses: readonly LiveStatus[],
+  now: Instant,
+): { count: number; at: Instant } | null {
+  if (statuses.length < LARGE_GROUP) return null;
+  const here = statuses.filter(({ status }) => status === 'arrived').length;
+  const times = statuses
+    .flatMap(({ status, etaAt }) => (isExpected(status) && etaAt !== null ? [etaAt] : []))
+    .sort((one, other) => one - other);
+  const stillNeeded = Math.ceil(statuses.length * MOST_OF_A_GROUP) - here;
+  const time = times[Math.min(stillNeeded, times.length) - 1];
+  if (time === undefined) return null;
+  const at = Math.max(time, now);
+  return { count: here + times.filter((each) => each <= at).length, at };
+}

@@ -1,0 +1,32 @@
+export * from './access';
+export * from './code';
+export * from './destination';
+export * from './group-time';
+export * from './lifecycle';
+export * from './limits';
+export type {
+  EditedPart,
+  LiveStatus,
+  Meetup,
+  MeetupId,
+  MeetupState,
+  Notice,
+  Participant,
+  Profile,
+  ProfileId,
+  Role,
+  Status,
+  View,
+} from './model';
+export * as schema from './model';
+export * from './protocol/endpoint';
+export * from './protocol/endpoints';
+export * from './protocol/errors';
+export * from './protocol/frames';
+export { profileInput } from './protocol/identity-endpoints';
+export type { MeetupChanges, NewMeetup } from './protocol/meetup-endpoints';
+export type { PushTarget } from './protocol/push-endpoints';
+export type { Area, Region, ServerInfo } from './protocol/server-endpoints';
+export { countCharacters, tidyText } from './text';
+export * from './time';
+export * from './zones';

@@ -1,0 +1,47 @@
+import { PLAN_AHEAD } from './limits';
+import type { Meetup, MeetupState } from './model';
+import { HOUR, type Instant, MINUTE } from './time';
+
+export const LIVE_BEFORE_START = 60 * MINUTE;
+export const EXPIRY_AFTER_START = 4 * HOUR;
+export const EXPIRY_AFTER_ALL_ARRIVED = 30 * MINUTE;
+
+type Timing = Pick<Meetup, 'startsAt' | 'liveAt' | 'endedAt' | 'expiresAt'>;
+
+export function goesLiveAt(meetup: Pick<Timing, 'startsAt' | 'liveAt'>): Instant {
+  return meetup.liveAt ?? meetup.startsAt - LIVE_BEFORE_START;
+}
+
+/** State follows from the time, so it is right even when a job is late or a device is offline. */
+export function stateAt(meetup: Timing, now: Instant): MeetupState {
+  if (meetup.endedAt !== null) return meetup.endedAt < meetup.expiresAt ? 'ended' : 'expired';
+  if (now >= meetup.expiresAt) return 'expired';
+  return now >= goesLiveAt(meetup) ? 'live' : 'scheduled';
+}
+
+export function isOver(state: MeetupState): boolean {
+  return state === 'ended' || state === 'expired';
+}
+
+export interface ExpiryFacts extends Pick<Meetup, 'mode' | 'startsAt'> {
+  /** Since when every member, saved ones included, has been arrived. */
+  allArrivedAt: Instant | null;
+  memberCount: number;
+  /** What the host has added. */
+  extension: number;
+}
+
+export function expiryOf(facts: ExpiryFacts): Instant {
+  const { mode, startsAt, allArrivedAt, memberCount, extension } = facts;
+  const latest = startsAt + EXPIRY_AFTER_START;
+  if (allArrivedAt === null) return latest + extension;
+  // A host who is early and still alone must not close the plan on guests who have yet to open it.
+  const isAloneInPlan = mode === 'scheduled' && memberCount === 1;
+  const countdownFrom = isAloneInPlan ? Math.max(allArrivedAt, startsAt) : allArrivedAt;
+  return Math.min(latest, countdownFrom + EXPIRY_AFTER_ALL_ARRIVED) + extension;
+}
+
+export function problemWithStart(startsAt: Instant, now: Instant): 'too_soon' | 'too_far' | null {
+  if (startsAt < now + PLAN_AHEAD.min) return 'too_soon';
+  return startsAt > now + PLAN_AHEAD.max ? 'too_far' : null;
+}

@@ -1,0 +1,19 @@
+import { DAY, MINUTE } from './time';
+
+export const AVATAR_COUNT = 24;
+export const MAX_MEMBERS = 500;
+
+/** In characters as people see them. */
+export const MAX_LENGTH = {
+  displayName: 30,
+  title: 40,
+  note: 200,
+  destName: 120,
+  destAddress: 200,
+} as const;
+
+/** How far ahead a plan may start. */
+export const PLAN_AHEAD = { min: 10 * MINUTE, max: 90 * DAY } as const;
+
+/** In metres. A meetup starts with the smallest. */
+export const ARRIVAL_RADIUS = { min: 75, max: 500 } as const;

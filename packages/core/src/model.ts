@@ -1,0 +1,97 @@
+import * as z from 'zod';
+import { AVATAR_COUNT } from './limits';
+
+/** An ISO 8601 string on the wire and an `Instant` everywhere else. */
+export const instant = z.codec(z.iso.datetime({ offset: true }), z.number(), {
+  decode: (iso) => Date.parse(iso),
+  encode: (milliseconds) => new Date(milliseconds).toISOString(),
+});
+
+export const profileId = z.uuid().brand<'ProfileId'>();
+export type ProfileId = z.output<typeof profileId>;
+
+export const meetupId = z.uuid().brand<'MeetupId'>();
+export type MeetupId = z.output<typeof meetupId>;
+
+export const avatarId = z
+  .int()
+  .min(0)
+  .max(AVATAR_COUNT - 1);
+
+export const profile = z.object({ displayName: z.string(), avatarId });
+export type Profile = z.output<typeof profile>;
+
+export const meetupState = z.enum(['scheduled', 'live', 'ended', 'expired']);
+export type MeetupState = z.output<typeof meetupState>;
+
+export const meetupMode = z.enum(['now', 'scheduled']);
+
+export const meetup = z.object({
+  id: meetupId,
+  code: z.string(),
+  /** Left out for whoever may not see the group. */
+  hostId: profileId.optional(),
+  destName: z.string(),
+  destAddress: z.string().nullable(),
+  destLat: z.number(),
+  destLon: z.number(),
+  title: z.string().nullable(),
+  note: z.string().nullable(),
+  mode: meetupMode,
+  /** The destination's zone, in which the meetup is planned. */
+  timeZone: z.string(),
+  startsAt: instant,
+  state: meetupState,
+  liveAt: instant.nullable(),
+  endedAt: instant.nullable(),
+  expiresAt: instant,
+  updatedAt: instant,
+  /** In metres. */
+  arrivalRadius: z.number(),
+  /** A locked meetup takes no new members. */
+  locked: z.boolean(),
+  repeatsWeekly: z.boolean(),
+  /** Names the travel-time field for this destination, once the server has built one. */
+  fieldId: z.string().nullable(),
+});
+export type Meetup = z.output<typeof meetup>;
+
+export const role = z.enum(['host', 'participant']);
+export type Role = z.output<typeof role>;
+
+export const status = z.enum(['waiting', 'on_the_way', 'arrived', 'paused']);
+export type Status = z.output<typeof status>;
+
+/** All that a device ever says about its trip. `updatedAt` is when the device observed it. */
+export const liveStatus = z.strictObject({ status, etaAt: instant.nullable(), updatedAt: instant });
+export type LiveStatus = z.output<typeof liveStatus>;
+
+export const participant = z.object({ profileId, ...profile.shape, role, ...liveStatus.shape });
+export type Participant = z.output<typeof participant>;
+
+/** A meetup as one member may see it. */
+export const view = z.object({
+  meetup,
+  /** In the order they joined. Empty for whoever may not see the group. */
+  participants: z.array(participant),
+  me: z.object({ role, joinedLive: z.boolean() }),
+  /** How many others saved the plan. Only the host of a scheduled plan is told. */
+  savedCount: z.int().optional(),
+});
+export type View = z.output<typeof view>;
+
+export const editedPart = z.enum(['destination', 'time', 'title', 'note']);
+export type EditedPart = z.output<typeof editedPart>;
+
+const noticeBase = { id: z.uuid(), meetupId, createdAt: instant };
+
+/** Something that a member is told once. The device puts it into words. */
+export const notice = z.discriminatedUnion('kind', [
+  z.object({
+    ...noticeBase,
+    kind: z.enum(['went_live', 'cancelled', 'removed', 'now_host', 'repeated']),
+  }),
+  z.object({ ...noticeBase, kind: z.literal('edited'), parts: z.array(editedPart) }),
+  z.object({ ...noticeBase, kind: z.literal('cant_make_it'), displayName: z.string() }),
+]);
+export type Notice = z.output<typeof notice>;

@@ -1,0 +1,15 @@
+import { identityEndpoints } from './identity-endpoints';
+import { meetupEndpoints } from './meetup-endpoints';
+import { pushEndpoints } from './push-endpoints';
+import { serverEndpoints } from './server-endpoints';
+
+/** The whole HTTP interface. It types and validates the server's handlers and the client's calls. */
+export const endpoints = {
+  ...serverEndpoints,
+  ...identityEndpoints,
+  ...meetupEndpoints,
+  ...pushEndpoints,
+} as const;
+
+export type Endpoints = typeof endpoints;
+export type EndpointName = keyof Endpoints;

@@ -1,0 +1,36 @@
+import * as z from 'zod';
+import { meetupId } from '../model';
+import type { EndpointTable } from './endpoint';
+
+const token = z.string().regex(/^[\w:.-]{1,4096}$/);
+
+/** The server writes a pushed live view's times, so it must know how the device would. */
+const formats = z.strictObject({
+  locale: z.string().max(64),
+  timeZone: z.string().max(64),
+  hour12: z.boolean().optional(),
+});
+
+/** An address at a push service. */
+export const pushTarget = z.discriminatedUnion('kind', [
+  z.strictObject({ kind: z.enum(['apns', 'fcm']), token }),
+  z.strictObject({ kind: z.literal('live_view_start'), token, formats }),
+  z.strictObject({ kind: z.literal('live_view'), token, formats, meetupId }),
+  z.strictObject({
+    kind: z.literal('web'),
+    endpoint: z.url().max(2000),
+    keys: z.strictObject({ p256dh: z.string().max(200), auth: z.string().max(200) }),
+  }),
+]);
+export type PushTarget = z.output<typeof pushTarget>;
+
+export const pushEndpoints = {
+  putPushTarget: {
+    summary: 'Say where pushes reach you. `accepted` is false if this server cannot send there.',
+    method: 'PUT',
+    path: '/me/push-targets',
+    auth: true,
+    body: pushTarget,
+    response: z.object({ accepted: z.boolean() }),
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,85 @@
+import * as z from 'zod';
+import type { EndpointTable } from './endpoint';
+
+export const region = z.object({
+  name: z.string(),
+  /** West, south, east, north. */
+  bounds: z.tuple([z.number(), z.number(), z.number(), z.number()]),
+  /** A region of places alone has no map and no road times. */
+  hasRoads: z.boolean(),
+  madeUp: z.boolean(),
+});
+export type Region = z.output<typeof region>;
+
+export const serverInfo = z.object({
+  publicUrl: z.string().nullable(),
+  /** Where "Search online" asks. Null switches it off. */
+  photonUrl: z.string().nullable(),
+  /** A third party's map for places outside every region, loaded on a tap. Null switches it off. */
+  mapStyleUrl: z.string().nullable(),
+  webPushKey: z.string().nullable(),
+  regions: z.array(region),
+});
+export type ServerInfo = z.output<typeof serverInfo>;
+
+/** A part of a region whose places are downloaded together. */
+export const area = z.object({
+  /** Changes when the places do. */
+  id: z.string(),
+  name: z.string(),
+  region: z.string(),
+  lat: z.number(),
+  lon: z.number(),
+  placeCount: z.int(),
+  bytes: z.int(),
+});
+export type Area = z.output<typeof area>;
+
+const tileNumber = z.coerce.number().int().min(0);
+
+export const serverEndpoints = {
+  health: {
+    summary: 'Whether the process is up.',
+    method: 'GET',
+    path: '/health',
+    auth: false,
+    response: z.object({ ok: z.boolean() }),
+  },
+  ready: {
+    summary: 'Whether the server can take traffic.',
+    method: 'GET',
+    path: '/ready',
+    auth: false,
+    response: z.object({ ok: z.boolean() }),
+  },
+  getServerInfo: {
+    summary: 'What this server offers.',
+    method: 'GET',
+    path: '/server',
+    auth: false,
+    response: serverInfo,
+  },
+  listAreas: {
+    summary: 'The areas that have a place pack.',
+    method: 'GET',
+    path: '/areas',
+    auth: false,
+    response: z.object({ areas: z.array(area) }),
+  },
+  getPlacePack: {
+    summary: "An area's places, to be searched on the device.",
+    method: 'GET',
+    path: '/areas/:id/places',
+    auth: false,
+    params: z.object({ id: z.string().max(200) }),
+    response: 'bytes',
+  },
+  getMapTile: {
+    summary: "A vector tile of the server's own map.",
+    method: 'GET',
+    path: '/map/:z/:x/:y',
+    auth: false,
+    params: z.object({ z: tileNumber.max(22), x: tileNumber, y: tileNumber }),
+    response: 'bytes',
+  },
+} as const satisfies EndpointTable;

@@ -1,0 +1,26 @@
+import { DateTime } from 'luxon';
+import type { Instant } from './time';
+
+/** What a calendar and a clock on the wall show. `month` counts from 1. */
+export interface WallTime {
+  year: number;
+  month: number;
+  day: number;
+  hour: number;
+  minute: number;
+}
+
+export function wallTimeAt(instant: Instant, zone: string): WallTime {
+  const { year, month, day, hour, minute } = DateTime.fromMillis(instant, { zone });
+  return { year, month, day, hour, minute };
+}
+
+/** A time that a clock change skips moves forward; one that it repeats means the first. */
+export function instantOf(wallTime: WallTime, zone: string): Instant {
+  return DateTime.fromObject(wallTime, { zone }).toMillis();
+}
+
+/** The same local time a week on, whatever the clocks do in between. */
+export function aWeekAfter(instant: Instant, zone: string): Instant {
+  return DateTime.fromMillis(instant, { zone }).plus({ weeks: 1 }).toMillis();
+}

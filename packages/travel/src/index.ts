@@ -1,0 +1,2 @@
+export { type Fix, fixFrom, type Position } from './position';
+export * from './route-provider';

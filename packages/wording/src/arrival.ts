@@ -1,0 +1,21 @@
+import type { GroupTime, Instant, LiveStatus } from '@meetup-eta/core';
+import { group, time } from './catalogue/group';
+import { type Formats, format } from './formats';
+
+/** One person's arrival time: "19:31", "due" or "—". */
+export function describeEta({ etaAt }: LiveStatus, now: Instant, formats: Formats): string {
+  if (etaAt === null) return time.none;
+  return etaAt < now ? time.due : format('time', etaAt, formats);
+}
+
+/** A small label over big type, as in "All here" over "~19:42". */
+export interface Headline {
+  label: string;
+  value: string;
+}
+
+export function describeGroupTime({ everyoneHere, at }: GroupTime, formats: Formats): Headline {
+  if (everyoneHere) return { label: '', value: group.everyoneHere };
+  const value = at === null ? time.none : time.about(format('time', at, formats));
+  return { label: group.allHere, value };
+}

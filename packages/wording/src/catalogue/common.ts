@@ -1,0 +1,2 @@
+/** Words that many screens share. */
+export const common = {} as const;

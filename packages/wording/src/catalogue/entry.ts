@@ -1,0 +1,2 @@
+/** Onboarding, Home, Join and Share. */
+export const entry = {} as const;

@@ -1,0 +1,2 @@
+/** The Meetup screen, scheduled and live. */
+export const meetup = {} as const;

@@ -1,0 +1,2 @@
+/** What only the phone app needs saying. */
+export const phone = {} as const;

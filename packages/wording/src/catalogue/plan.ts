@@ -1,0 +1,2 @@
+/** Create, Edit, the destination picker, the map and Calendar. */
+export const plan = {} as const;

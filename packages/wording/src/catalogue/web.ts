@@ -1,0 +1,2 @@
+/** What only a browser needs saying. */
+export const web = {} as const;
