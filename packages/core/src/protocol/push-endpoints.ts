@@ -4,12 +4,23 @@ import type { EndpointTable } from './endpoint';
 
 const token = z.string().regex(/^[\w:.-]{1,4096}$/);
 
+function canWriteTimes({ locale, timeZone }: { locale: string; timeZone: string }): boolean {
+  try {
+    new Intl.DateTimeFormat(locale, { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 /** The server writes a pushed live view's times, so it must know how the device would. */
-const formats = z.strictObject({
-  locale: z.string().max(64),
-  timeZone: z.string().max(64),
-  hour12: z.boolean().optional(),
-});
+const formats = z
+  .strictObject({
+    locale: z.string().max(64),
+    timeZone: z.string().max(64),
+    hour12: z.boolean().optional(),
+  })
+  .refine(canWriteTimes, 'must hold a BCP 47 locale and an IANA time zone');
 
 /** An address at a push service. */
 export const pushTarget = z.discriminatedUnion('kind', [
