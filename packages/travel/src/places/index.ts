@@ -1,0 +1,3 @@
+export type { PasteProblem } from './paste/pasted';
+export * from './place';
+export * from './place-kind';

@@ -1,0 +1,39 @@
+import type { Destination } from '@meetup-eta/core';
+
+/** Why text that points at a spot does not give one. */
+export type PasteProblem =
+  /** A latitude beyond 90, a longitude beyond 180, or minutes beyond 59. */
+  | 'outOfRange'
+  /** The numbers can be read in more than one way. */
+  | 'ambiguous'
+  | 'severalPlaces'
+  | 'noPlaceInLink'
+  /** The link holds no coordinates until it is opened. */
+  | 'shortLink'
+  | 'invalidPlusCode'
+  /** A short plus code whose town is missing, unknown, or one of several of that name. */
+  | 'needsTown'
+  | 'tooLong';
+
+export type Pasted =
+  | { kind: 'spot'; spot: Destination; name: string | null }
+  /** A link that names its place but does not locate it. */
+  | { kind: 'name'; name: string }
+  /** `towns` are the readings of the words around the code, likeliest first. */
+  | { kind: 'shortPlusCode'; code: string; towns: string[] }
+  | { kind: 'problem'; problem: PasteProblem; shortLink?: URL };
+
+export function problem(problem: PasteProblem): Pasted {
+  return { kind: 'problem', problem };
+}
+
+export function spotAt(lat: number, lon: number, name: string | null = null): Pasted {
+  const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
+  return isOnEarth
+    ? { kind: 'spot', spot: { lat: toCentimetres(lat), lon: toCentimetres(lon) }, name }
+    : problem('outOfRange');
+}
+
+function toCentimetres(degrees: number): number {
+  return Math.round(degrees * 1e7) / 1e7 || 0;
+}
