@@ -1,0 +1,28 @@
+import type { MeetupId } from '@meetup-eta/core';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type DrawerRoutes = {
+  Home: undefined;
+  Calendar: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Drawer: NavigatorScreenParams<DrawerRoutes> | undefined;
+  Create: { planAgainFrom?: MeetupId } | undefined;
+  Edit: { meetupId: MeetupId };
+  Share: { meetupId: MeetupId };
+  /** `server` is the one that a link names. */
+  Join: { code?: string; server?: string } | undefined;
+  Meetup: { meetupId: MeetupId };
+  WhatsShared: { meetupId?: MeetupId } | undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}

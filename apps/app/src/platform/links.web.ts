@@ -1,0 +1,16 @@
+import type { Cancel } from '@meetup-eta/core';
+
+/** The link that opened the app. */
+export async function initialLink(): Promise<string | null> {
+  return location.href;
+}
+
+/** Links that arrive while the app runs. In a browser each loads the page anew. */
+export function watchLinks(_listener: (url: string) => void): Cancel {
+  return () => {};
+}
+
+/** Hands an address to the browser or to another app. */
+export async function openLink(url: string): Promise<void> {
+  window.open(url, url.startsWith('http') ? '_blank' : '_self', 'noopener,noreferrer');
+}

@@ -1,0 +1,65 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { announce } from '../platform/announce';
+import { Button, type ButtonProps } from './button';
+import { type Glyph, Icon } from './icon';
+import { Text } from './text';
+import { radius, space, useColors } from './theme';
+import { TONES, type Tone } from './tone';
+
+interface BannerProps {
+  icon: Glyph;
+  title?: string;
+  message?: string;
+  tone?: Tone;
+  action?: Pick<ButtonProps, 'label' | 'onPress' | 'busy'>;
+}
+
+/** Something to know about the screen, with at most one thing to do about it. */
+export function Banner({
+  icon,
+  title,
+  message,
+  tone = 'neutral',
+  action,
+}: BannerProps): ReactElement {
+  const { ink, ground } = TONES[tone];
+  return (
+    <View style={[styles.banner, { backgroundColor: useColors()[ground] }]}>
+      <View style={styles.icon}>
+        <Icon glyph={icon} size={18} color={ink} />
+      </View>
+      <View style={styles.texts}>
+        {title ? (
+          <Text variant="label" color={ink}>
+            {title}
+          </Text>
+        ) : null}
+        {message ? <Text variant="caption">{message}</Text> : null}
+        {action && <Button kind="secondary" compact style={styles.action} {...action} />}
+      </View>
+    </View>
+  );
+}
+
+/** Why an action failed, shown and spoken. Draws nothing while `failure` is null. */
+export function FailureBanner({ failure }: { failure: string | null }): ReactElement | null {
+  useEffect(() => {
+    if (failure) announce(failure);
+  }, [failure]);
+  return failure ? <Banner tone="danger" icon={CircleAlert} message={failure} /> : null;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    gap: 10,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderRadius: radius.button,
+  },
+  icon: { paddingTop: 1 },
+  texts: { flex: 1, gap: 2 },
+  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.sm },
+});

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { Touchable, type TouchableProps } from './touchable';
+
+interface RadioProps extends TouchableProps {
+  label: string;
+  checked: boolean;
+}
+
+/** One choice of a `radiogroup`. In a browser the group is one tab stop, and arrows move in it. */
+export function Radio({ label, checked, ...rest }: RadioProps): ReactElement {
+  return (
+    <Touchable
+      role="radio"
+      aria-label={label}
+      aria-checked={checked}
+      {...(Platform.OS === 'web' && { tabIndex: checked ? 0 : -1 })}
+      {...rest}
+    />
+  );
+}

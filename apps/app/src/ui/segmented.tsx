@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { type Glyph, Icon } from './icon';
+import { Radio } from './radio';
+import { Text } from './text';
+import { radius, size, space, themedStyles } from './theme';
+
+interface SegmentedProps<Value> {
+  /** What is being chosen, for screen readers. */
+  label: string;
+  options: readonly { value: Value; label: string; icon?: Glyph }[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** One of a few. The segments wrap when large text no longer fits on a line. */
+export function Segmented<Value extends string | number>(
+  props: SegmentedProps<Value>,
+): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={props.label} style={styles.group}>
+      {props.options.map(({ value, label, icon }) => {
+        const checked = value === props.value;
+        const ink = checked ? 'inverse' : 'text';
+        return (
+          <Radio
+            key={value}
+            label={label}
+            checked={checked}
+            onPress={() => props.onChange(value)}
+            style={[styles.segment, checked && styles.checked]}
+          >
+            {icon && <Icon glyph={icon} size={16} color={ink} />}
+            <Text variant="label" color={ink} centered style={styles.label}>
+              {label}
+            </Text>
+          </Radio>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  segment: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  checked: { backgroundColor: colors.text, borderColor: colors.text },
+  label: { flexShrink: 1 },
+}));

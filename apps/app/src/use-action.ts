@@ -1,0 +1,35 @@
+import { words } from '@meetup-eta/wording';
+import { useRef, useState } from 'react';
+
+export interface Action<Args extends unknown[]> {
+  /** Ignored while the last run is still going. Never rejects. */
+  run: (...args: Args) => Promise<void>;
+  busy: boolean;
+  /** Why the last run failed, in words for a `FailureBanner`. */
+  failure: string | null;
+  clearFailure: () => void;
+}
+
+/** Runs a call to the client, with what follows its success, and tracks how it goes. */
+export function useAction<Args extends unknown[]>(task: (...args: Args) => unknown): Action<Args> {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  async function run(...args: Args): Promise<void> {
+    if (running.current) return;
+    running.current = true;
+    setBusy(true);
+    setFailure(null);
+    try {
+      await task(...args);
+    } catch {
+      setFailure(words.common.unexpected);
+    } finally {
+      running.current = false;
+      setBusy(false);
+    }
+  }
+
+  return { run, busy, failure, clearFailure: () => setFailure(null) };
+}

@@ -1,0 +1,13 @@
+import { toast } from 'burnt';
+import { Toaster } from 'burnt/web';
+import { flushSync } from 'react-dom';
+import { createRoot } from 'react-dom/client';
+import type { ToastKind } from '../platform/toast.web';
+
+// A root of its own keeps the toaster out of the first page load.
+const root = createRoot(document.body.appendChild(document.createElement('div')));
+flushSync(() => root.render(<Toaster position="top-center" theme="system" />));
+
+export function show(title: string, preset: ToastKind): void {
+  toast({ title, preset, duration: 3 });
+}
