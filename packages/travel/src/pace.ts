@@ -1,0 +1,60 @@
+import { type Instant, SECOND } from '@meetup-eta/core';
+
+/** How much faster or slower than the router a traveller is ever taken to be. */
+const FACTOR = { min: 0.8, max: 2 } as const;
+/** The router counts as this many seconds of evidence, so the first streets decide little. */
+const PRIOR_SECONDS = 90;
+/** Evidence fades over this much progress: a jam that is long behind says little of the rest. */
+const MEMORY_SECONDS = 1200;
+/** Lights and junctions explain a difference this small. */
+const TOLERANCE = 0.1;
+/** A step counts as at most this many times slower or faster. The rest is a stop or a GPS jump. */
+const STEP_LIMIT = 3;
+/** The field's cells make progress come in lumps, so it is judged in steps of at least this. */
+const STEP_SECONDS = 10;
+/** Further back than this is a detour or a bad fix, and measuring starts again from there. */
+const SETBACK_SECONDS = 120;
+/** The most that the factor moves in a second of progress. */
+const EASING = 0.004;
+
+/**
+ * Stands in for traffic data: compares the time that passes with the progress that the field
+ * shows. Only progress changes it, so it holds still at a red light.
+ */
+export class Pace {
+  private mark: { at: Instant; routedSeconds: number } | null = null;
+  private taken = 0;
+  private expected = 0;
+  private factor = 1;
+
+  /** `routedSeconds` is the field's remaining time from where the device was at `at`. */
+  observe(at: Instant, routedSeconds: number): void {
+    if (this.mark && at > this.mark.at) {
+      const progress = this.mark.routedSeconds - routedSeconds;
+      if (progress > -SETBACK_SECONDS && progress < STEP_SECONDS) return;
+      if (progress > 0) this.learn((at - this.mark.at) / SECOND, progress);
+    }
+    this.mark = { at, routedSeconds };
+  }
+
+  correct(routedSeconds: number): number {
+    return routedSeconds * this.factor;
+  }
+
+  private learn(elapsed: number, progress: number): void {
+    const expected = Math.min(progress, elapsed * STEP_LIMIT + STEP_SECONDS);
+    const fade = Math.exp(-expected / MEMORY_SECONDS);
+    this.taken = this.taken * fade + Math.min(elapsed, progress * STEP_LIMIT);
+    this.expected = this.expected * fade + expected;
+
+    const excess = (this.taken + PRIOR_SECONDS) / (this.expected + PRIOR_SECONDS) - 1;
+    const belief = clamp(Math.abs(excess) / TOLERANCE - 1, 0, 1);
+    const target = clamp(1 + excess * belief, FACTOR.min, FACTOR.max);
+    const reach = EASING * expected;
+    this.factor = clamp(target, this.factor - reach, this.factor + reach);
+  }
+}
+
+function clamp(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
