@@ -63,6 +63,16 @@ const appleId = z
     'must be the 10 letters and digits shown in your Apple developer account',
   );
 
+const contact = z
+  .string()
+  .transform((text) => (z.email().safeParse(text).success ? `mailto:${text}` : text))
+  .pipe(
+    z.url({
+      protocol: /^(https|mailto)$/,
+      error: 'must be an email address or an https:// address',
+    }),
+  );
+
 const APNS_NEEDS = ['APNS_KEY_FILE', 'APNS_KEY_ID', 'APNS_TEAM_ID', 'APNS_BUNDLE_ID'] as const;
 
 /** Apple refuses a token without a contact, and takes this one. */
@@ -86,17 +96,7 @@ export const pushSettings = z
     FCM_SERVICE_ACCOUNT_FILE: optional(
       fileHolding("a Firebase service account's JSON key file", readServiceAccount),
     ),
-    WEB_PUSH_CONTACT: optional(
-      z.union(
-        [
-          z.email().transform((email) => `mailto:${email}`),
-          z.url({ protocol: /^(https|mailto)$/ }),
-        ],
-        {
-          error: 'must be an email address or an https:// address',
-        },
-      ),
-    ),
+    WEB_PUSH_CONTACT: optional(contact),
     PUBLIC_URL: optional(z.string()),
   })
   .transform((env, context): PushSettings => {
