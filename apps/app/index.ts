@@ -1,0 +1,7 @@
+import './src/platform/polyfills';
+// The system may wake the app for a fix alone, so the location task is defined before any screen.
+import './src/platform/location';
+import { registerRootComponent } from 'expo';
+import { Root } from './src/root';
+
+registerRootComponent(Root);

@@ -1,0 +1,118 @@
+import type { Alert, AlertResponse, Notifier, TimedAlert } from '@meetup-eta/client';
+import { type Cancel, SECOND, schema } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import { ExactAlarms } from '../../modules/exact-alarms';
+import { inTurn } from './in-turn';
+import { permissionOf } from './permission';
+import { watchPushTargets } from './push-targets';
+
+/** The server's FCM messages name this channel too. */
+const CHANNEL = 'alerts';
+/** Names both the action and the category of alerts that carry it. */
+const LEAVING = 'leaving';
+/** iOS refuses a time that is not ahead by a whole second. */
+const SHORTEST_NOTICE = 2 * SECOND;
+
+const prepared = Promise.all([
+  Platform.OS === 'android' &&
+    Notifications.setNotificationChannelAsync(CHANNEL, {
+      name: words.phone.alertsChannel,
+      importance: Notifications.AndroidImportance.HIGH,
+    }),
+  // Sharing can start only in the foreground, so the action opens the app.
+  Notifications.setNotificationCategoryAsync(LEAVING, [
+    {
+      identifier: LEAVING,
+      buttonTitle: words.alerts.leavingAction,
+      options: { opensAppToForeground: true },
+    },
+  ]),
+]);
+
+// While the app is open the inbox raises every notice, so a pushed one would be its double.
+Notifications.setNotificationHandler({
+  async handleNotification({ request: { trigger } }) {
+    const isLocal = !(trigger && 'type' in trigger && trigger.type === 'push');
+    return {
+      shouldShowBanner: isLocal,
+      shouldShowList: isLocal,
+      shouldPlaySound: isLocal,
+      shouldSetBadge: false,
+    };
+  },
+});
+
+export const notifier: Notifier = {
+  permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
+
+  async requestPermission() {
+    await prepared;
+    const { granted } = await Notifications.requestPermissionsAsync({
+      ios: { allowAlert: true, allowSound: true },
+    });
+    return granted ? 'granted' : 'denied';
+  },
+
+  async show(alert) {
+    // A push may have brought it first.
+    if (!(await isShowing(alert.id))) await post(alert, { channelId: CHANNEL });
+  },
+
+  onResponse,
+
+  scheduler: {
+    schedule: inTurn(async (alerts: TimedAlert[]) => {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      for (const alert of alerts) {
+        await post(alert, {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date: Math.max(alert.at, Date.now() + SHORTEST_NOTICE),
+          channelId: CHANNEL,
+        });
+      }
+    }),
+    isExact: async () => ExactAlarms?.areAllowed() ?? true,
+  },
+
+  watchPushTargets,
+};
+
+async function isShowing(id: string): Promise<boolean> {
+  const shown = await Notifications.getPresentedNotificationsAsync();
+  return shown.some(({ request }) => request.identifier === id);
+}
+
+async function post(alert: Alert, trigger: Notifications.NotificationTriggerInput): Promise<void> {
+  await prepared;
+  await Notifications.scheduleNotificationAsync({
+    identifier: alert.id,
+    content: {
+      title: alert.title,
+      body: alert.body,
+      sound: true,
+      data: { meetupId: alert.meetupId },
+      ...(alert.offersLeaving && { categoryIdentifier: LEAVING }),
+    },
+    trigger,
+  });
+}
+
+function onResponse(listener: (response: AlertResponse) => void): Cancel {
+  const respond = ({
+    actionIdentifier,
+    notification,
+  }: Notifications.NotificationResponse): void => {
+    // Otherwise the next listener would take the same tap, and set off again.
+    Notifications.clearLastNotificationResponse();
+    // Android leaves an alert in the shade after one of its actions.
+    void Notifications.dismissNotificationAsync(notification.request.identifier);
+    const id = schema.meetupId.safeParse(notification.request.content.data?.meetupId);
+    if (id.success) listener({ meetupId: id.data, leaving: actionIdentifier === LEAVING });
+  };
+  const subscription = Notifications.addNotificationResponseReceivedListener(respond);
+  const launchingTap = Notifications.getLastNotificationResponse();
+  if (launchingTap) respond(launchingTap);
+  return () => subscription.remove();
+}

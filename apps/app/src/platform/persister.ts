@@ -1,0 +1,13 @@
+import { openDatabaseSync } from 'expo-sqlite';
+import type { Store } from 'tinybase';
+import type { Persister } from 'tinybase/persisters';
+import { createExpoSqlitePersister } from 'tinybase/persisters/persister-expo-sqlite';
+import { dataFolder, keyOf } from './device-data';
+
+export function persisterOf(serverUrl: string, store: Store): Persister {
+  const database = openDatabaseSync('store.db', {}, dataFolder(keyOf(serverUrl)).uri);
+  // What is deleted from the store should be gone from the file's bytes too.
+  database.execSync('PRAGMA secure_delete = ON');
+  // tinybase swallows a failed load or save unless it is given somewhere to report it.
+  return createExpoSqlitePersister(store, database, undefined, undefined, console.error);
+}

@@ -1,0 +1,29 @@
+import type { Ports } from '@meetup-eta/client';
+import { systemClock } from '@meetup-eta/core';
+import { device } from './device';
+import { filesOf } from './files';
+import { liveView } from './live-view';
+import { location } from './location';
+import { notifier } from './notifier';
+import { persisterOf } from './persister';
+import { secretsOf } from './secrets';
+
+/** The store, secrets and files belong to one server, so its token can never reach another. */
+export function createPorts(serverUrl: string): Ports {
+  return {
+    clock: systemClock,
+    network: {
+      fetch: (input, init) => fetch(input, { ...init, credentials: 'omit' }),
+      openSocket: (url) => new WebSocket(url),
+      keepsCookies: false,
+    },
+    device,
+    persist: (store) => persisterOf(serverUrl, store),
+    secrets: secretsOf(serverUrl),
+    files: filesOf(serverUrl),
+    location,
+    notifier,
+    liveView,
+    loadBundledPlaces: async () => (await import('../../generated/places.json')).default,
+  };
+}
