@@ -1,2 +1,13 @@
 export { type Fix, fixFrom } from '@meetup-eta/travel';
+export { type Client, createClient } from './client';
+export type { ClientEvent } from './events';
+export { Failure, type FailureCode, isFailure } from './failure';
+export { newMeetupId } from './meetups/meetups';
+export * from './models/home';
+export * from './models/plan';
 export type * from './ports';
+export type { NamedDestination } from './saved-places';
+export type { EtaSource } from './sharing/eta';
+export type { LeaveBy } from './sharing/leave-by';
+export { LEAVE_BUFFER_MINUTES } from './storage/preferences';
+export { type SavedDestination, TRAVEL_MODES, type TravelMode } from './storage/records';

@@ -3,8 +3,10 @@ import { type Instant, MINUTE } from './time';
 
 export const STALE_AFTER = 5 * MINUTE;
 
+export type ExpectedStatus = 'waiting' | 'on_the_way';
+
 /** Only someone who is still expected has a time, and only a time can go stale. */
-export function isExpected(status: Status): boolean {
+export function isExpected(status: Status): status is ExpectedStatus {
   return status === 'waiting' || status === 'on_the_way';
 }
 

@@ -6,7 +6,7 @@ import { errorDetail } from './errors';
 
 export const SOCKET_PATH = '/socket';
 
-/** A client pings after this much silence. The server drops one that stays silent for long. */
+/** A client pings this long after each pong. The server drops one that stays silent for long. */
 export const HEARTBEAT = 25 * SECOND;
 
 export const CLOSE_CODE = { badFrame: 4400, unauthorized: 4401, overLimit: 4429 } as const;

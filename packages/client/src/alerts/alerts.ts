@@ -1,0 +1,46 @@
+import { DAY, type Meetup, MINUTE } from '@meetup-eta/core';
+import { nameOf, words } from '@meetup-eta/wording';
+import type { Parts } from '../parts';
+import type { Alert } from '../ports';
+import { report } from '../runtime/report';
+
+/** Longer than a notice can wait in the inbox or a plan can last. */
+const REMEMBERED_FOR = 100 * DAY;
+
+/** The same whether the device's own timer or the server's notice gets there first. */
+export function wentLiveAlert(meetup: Meetup): Alert {
+  return {
+    id: `went_live ${meetup.id} ${meetup.startsAt}`,
+    meetupId: meetup.id,
+    title: nameOf(meetup),
+    body: words.alerts.wentLive,
+    offersLeaving: true,
+  };
+}
+
+/** Shows each alert once, across restarts and whichever way it came. */
+export class Alerts {
+  constructor(
+    private readonly parts: Pick<Parts, 'clock' | 'events' | 'permissions' | 'ports' | 'tables'>,
+  ) {
+    const { clock, tables } = parts;
+    for (const [id, { at }] of tables.alerts.entries()) {
+      if (clock.now() - at > REMEMBERED_FOR) tables.alerts.delete(id);
+    }
+  }
+
+  wasShown(id: string): boolean {
+    const record = this.parts.tables.alerts.get(id);
+    return record !== undefined && record.at <= this.parts.clock.now();
+  }
+
+  showOnce(alert: Alert): void {
+    const { events, permissions, ports, tables } = this.parts;
+    if (this.wasShown(alert.id)) return;
+    // A minute back, so that a correction of the clock cannot make it look still to come.
+    tables.alerts.set(alert.id, { at: this.parts.clock.now() - MINUTE });
+    const notified = permissions.notifications === 'granted';
+    if (notified) ports.notifier.show(alert).catch(report);
+    events.emit({ type: 'alert', alert, notified });
+  }
+}

@@ -1,0 +1,51 @@
+import type { Notice } from '@meetup-eta/core';
+import { describeNotice, nameOf, words } from '@meetup-eta/wording';
+import type { Parts } from '../parts';
+import type { Alert } from '../ports';
+import { wentLiveAlert } from './alerts';
+
+const CLEARED_PER_CALL = 500;
+
+/** Raises the server's notices as local notifications, then clears them from its inbox. */
+export class Inbox {
+  readonly #toClear = new Set<string>();
+
+  constructor(
+    private readonly parts: Pick<Parts, 'alerts' | 'api' | 'cache' | 'errands' | 'identity'>,
+  ) {}
+
+  receive(notices: Notice[]): void {
+    const { alerts, cache, errands, identity } = this.parts;
+    if (notices.length === 0 || !identity.profile) return;
+    for (const notice of notices) {
+      const alert = this.#alertFor(notice);
+      if (alert) alerts.showOnce(alert);
+      if (notice.kind === 'removed') cache.forget(notice.meetupId);
+      this.#toClear.add(notice.id);
+    }
+    errands.run('clear notices', () => this.#clear());
+  }
+
+  #alertFor(notice: Notice): Alert | null {
+    const view = this.parts.cache.get(notice.meetupId);
+    if (notice.kind === 'went_live') {
+      const isStillNews = view?.meetup.state === 'live' && !view.me.joinedLive;
+      return isStillNews ? wentLiveAlert(view.meetup) : null;
+    }
+    return {
+      id: notice.id,
+      meetupId: notice.meetupId,
+      title: view ? nameOf(view.meetup) : words.alerts.anyMeetup,
+      body: describeNotice(notice),
+      offersLeaving: false,
+    };
+  }
+
+  async #clear(): Promise<void> {
+    while (this.#toClear.size > 0) {
+      const ids = [...this.#toClear].slice(0, CLEARED_PER_CALL);
+      await this.parts.api.call('clearNotices', { body: { ids }, once: true });
+      for (const id of ids) this.#toClear.delete(id);
+    }
+  }
+}

@@ -1,0 +1,45 @@
+import type { Cancel, PushTarget } from '@meetup-eta/core';
+import type { Parts } from '../parts';
+
+type Needs = Pick<
+  Parts,
+  'api' | 'errands' | 'identity' | 'permissions' | 'ports' | 'preferences' | 'server'
+>;
+
+/** Tells the server where push services reach this device. */
+export class PushTargets {
+  #watchingFor = '';
+  #stopWatching: Cancel | undefined;
+
+  constructor(private readonly parts: Needs) {}
+
+  reconcile(): void {
+    const { identity, permissions, ports, server } = this.parts;
+    const { info } = server;
+    const { profileId } = identity;
+    const watchingFor =
+      profileId && info ? `${profileId} ${permissions.notifications} ${info.webPushKey}` : '';
+    if (watchingFor === this.#watchingFor) return;
+    this.stop();
+    this.#watchingFor = watchingFor;
+    if (!profileId || !info) return;
+    this.#stopWatching = ports.notifier.watchPushTargets?.(info, (target) => this.#send(target));
+  }
+
+  stop(): void {
+    this.#stopWatching?.();
+    this.#stopWatching = undefined;
+  }
+
+  #send(target: PushTarget): void {
+    const { api, errands, permissions, preferences } = this.parts;
+    const isForAlerts = target.kind !== 'live_view' && target.kind !== 'live_view_start';
+    // The server takes a pushed notice as delivered, and without permission it would not be.
+    if (isForAlerts && permissions.notifications !== 'granted') return;
+    const name = `push ${target.kind} ${target.kind === 'live_view' ? target.meetupId : ''}`;
+    errands.run(name, async () => {
+      const { accepted } = await api.call('putPushTarget', { body: target, once: true });
+      if (isForAlerts) preferences.update({ hasPush: accepted });
+    });
+  }
+}

@@ -1,0 +1,107 @@
+import { type Cancel, goesLiveAt, groupTimeOf, MINUTE, type View } from '@meetup-eta/core';
+import { format, nameOf, words } from '@meetup-eta/wording';
+import type { Parts } from '../parts';
+import type { TimedAlert } from '../ports';
+import { report } from '../runtime/report';
+import { wentLiveAlert } from './alerts';
+
+/** iOS holds 64. The rest are handed over as these fall due. */
+const MOST_PENDING = 60;
+/** Where the system may fire an alarm late, it is set this much early. */
+const ALLOWANCE_FOR_DRIFT = 5 * MINUTE;
+
+type Needs = Pick<
+  Parts,
+  | 'alerts'
+  | 'cache'
+  | 'changes'
+  | 'clock'
+  | 'leaveBy'
+  | 'permissions'
+  | 'ports'
+  | 'preferences'
+  | 'tables'
+  | 'trips'
+>;
+
+/** The alerts that the device raises by itself: go-live, leave-by and the two nudges. */
+export class Reminders {
+  #handedOver: string | null = null;
+  #cancelTimer: Cancel = () => {};
+
+  constructor(private readonly parts: Needs) {}
+
+  reconcile(): void {
+    const { alerts, cache, changes, clock } = this.parts;
+    const now = clock.now();
+    const upcoming: TimedAlert[] = [];
+    for (const view of cache.current()) {
+      const planned = [...this.#toLeave(view), ...this.#toJoin(view), ...this.#toCheer(view)];
+      // Of several that fell due unseen, only the last still says something.
+      const due = planned.filter(({ at }) => at <= now).at(-1);
+      if (due) alerts.showOnce(due);
+      upcoming.push(...planned.filter(({ id, at }) => at > now && !alerts.wasShown(id)));
+    }
+    upcoming.sort((one, other) => one.at - other.at);
+
+    this.#handOver(upcoming.slice(0, MOST_PENDING));
+    this.#cancelTimer();
+    if (upcoming[0]) this.#cancelTimer = clock.after(upcoming[0].at - now, changes.notify);
+  }
+
+  #toLeave({ meetup, me }: View): TimedAlert[] {
+    const { clock, permissions, ports, trips } = this.parts;
+    const leaveBy = this.parts.leaveBy.of(meetup.id);
+    if (leaveBy?.kind !== 'known' || clock.now() >= meetup.startsAt) return [];
+    const { reminderOn, givenEtaAt } = trips.get(meetup.id);
+    if (!reminderOn) return [];
+
+    const alert = (kind: string, at: number, body: string): TimedAlert => ({
+      id: `${kind} ${meetup.id} ${meetup.startsAt}`,
+      meetupId: meetup.id,
+      title: nameOf(meetup),
+      body,
+      at,
+      offersLeaving: at >= goesLiveAt(meetup),
+    });
+    const early = permissions.areRemindersExact ? 0 : ALLOWANCE_FOR_DRIFT;
+    const time = format('time', leaveBy.at, ports.device.formats());
+    const reminder = alert('leave_by', leaveBy.at - early, words.alerts.leaveBy(time));
+    // The nudge comes when the buffer is used up, for someone the group sees still waiting.
+    if (!me.joinedLive || leaveBy.bufferMinutes === 0 || givenEtaAt !== null) return [reminder];
+    const lastMoment = leaveBy.at + leaveBy.bufferMinutes * MINUTE;
+    return [reminder, alert('time_to_leave', lastMoment, words.alerts.timeToLeave)];
+  }
+
+  /** The inbox cannot wake a closed app, so without a push service the system keeps this one. */
+  #toJoin({ meetup }: View): TimedAlert[] {
+    const { ports, preferences } = this.parts;
+    const isNeeded =
+      meetup.state === 'scheduled' && ports.notifier.scheduler && !preferences.current.hasPush;
+    return isNeeded ? [{ ...wentLiveAlert(meetup), at: goesLiveAt(meetup) }] : [];
+  }
+
+  #toCheer({ meetup, participants }: View): TimedAlert[] {
+    const at = this.parts.clock.now();
+    if (participants.length < 2 || !groupTimeOf(participants, at).everyoneHere) return [];
+    const { everyoneHere: body } = words.alerts;
+    const id = `everyone_here ${meetup.id}`;
+    return [{ id, meetupId: meetup.id, title: nameOf(meetup), body, at: 0, offersLeaving: false }];
+  }
+
+  /** An alert that the system holds is recorded with its time, and counts as shown from then on. */
+  #handOver(upcoming: TimedAlert[]): void {
+    const { alerts, clock, permissions, ports, tables } = this.parts;
+    const { scheduler } = ports.notifier;
+    if (!scheduler) return;
+    const pending = permissions.notifications === 'granted' ? upcoming : [];
+    const byDeviceClock = pending.map((alert) => ({ ...alert, at: clock.toDeviceTime(alert.at) }));
+    const summary = JSON.stringify(byDeviceClock);
+    if (summary === this.#handedOver) return;
+    this.#handedOver = summary;
+
+    for (const [id] of tables.alerts.entries()) if (!alerts.wasShown(id)) tables.alerts.delete(id);
+    for (const { id, at } of pending) tables.alerts.set(id, { at });
+    scheduler.schedule(byDeviceClock).catch(report);
+  }
+}

@@ -1,0 +1,93 @@
+import type { Cancel, Instant, MeetupId } from '@meetup-eta/core';
+import type { Formats } from '@meetup-eta/wording';
+import type { ClientEvent } from './events';
+import { assemble, type Parts } from './parts';
+import type { AlertResponse, Ports } from './ports';
+import { run } from './run';
+import { report } from './runtime/report';
+import type { SentRecord } from './storage/records';
+
+type Exposed = Pick<
+  Parts,
+  | 'account'
+  | 'api'
+  | 'identity'
+  | 'leaveBy'
+  | 'locator'
+  | 'meetups'
+  | 'outbox'
+  | 'permissions'
+  | 'ports'
+  | 'preferences'
+  | 'savedPlaces'
+  | 'server'
+  | 'sharing'
+  | 'trips'
+>;
+
+/** The whole app without a screen. Reading it is synchronous, and `subscribe` says when to again. */
+export interface Client extends Exposed {
+  /** Rises with every change, and as time passes. */
+  readonly version: number;
+  readonly isOffline: boolean;
+  subscribe(listener: () => void): Cancel;
+  onEvent(listener: (event: ClientEvent) => void): Cancel;
+  /** A notification was tapped, perhaps to launch the app: its meetup should open. */
+  onOpenRequest(listener: (meetupId: MeetupId) => void): Cancel;
+  /** The server's time. */
+  now(): Instant;
+  formats(): Formats;
+  /** The last status message that left this device, for one meetup or for any. */
+  lastSent(meetupId?: MeetupId): SentRecord | undefined;
+  close(): Promise<void>;
+}
+
+export interface ClientOptions {
+  /** An origin, with no slash at its end. */
+  serverUrl: string;
+  ports: Ports;
+}
+
+export async function createClient({ serverUrl, ports }: ClientOptions): Promise<Client> {
+  const parts = await assemble(serverUrl, ports);
+  await Promise.all([parts.permissions.refresh().catch(report), parts.account.recover()]);
+  const stop = run(parts);
+  const { changes, clock, connection, events, store, tables } = parts;
+
+  return {
+    ...parts,
+    get version() {
+      return changes.version;
+    },
+    get isOffline() {
+      return connection.isOffline;
+    },
+    subscribe: changes.subscribe,
+    onEvent: events.subscribe,
+    onOpenRequest: (listener) =>
+      ports.notifier.onResponse((response) => {
+        listener(response.meetupId);
+        actOn(response, parts).catch(report);
+      }),
+    now: () => clock.now(),
+    formats: () => ports.device.formats(),
+    lastSent: (meetupId) =>
+      meetupId
+        ? tables.sent.get(meetupId)
+        : tables.sent.values().sort((one, other) => other.sentAt - one.sentAt)[0],
+    async close() {
+      stop();
+      await store.close();
+    },
+  };
+}
+
+/** "I'm leaving" on a notification joins and sets off in one tap. */
+async function actOn(
+  { meetupId, leaving }: AlertResponse,
+  { meetups, outbox, sharing }: Parts,
+): Promise<void> {
+  if (!leaving || meetups.get(meetupId)?.meetup.state !== 'live') return;
+  if (!outbox.myStatus(meetupId)) await meetups.joinLive(meetupId);
+  if (outbox.myStatus(meetupId)?.status !== 'arrived') sharing.setOff(meetupId);
+}

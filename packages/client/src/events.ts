@@ -1,0 +1,11 @@
+import type { MeetupId, Status } from '@meetup-eta/core';
+import type { Alert } from './ports';
+
+/** Moments that the app marks with a toast, a haptic tap or an announcement. */
+export type ClientEvent =
+  | { type: 'my_status'; meetupId: MeetupId; status: Status }
+  | { type: 'arrived'; meetupId: MeetupId; displayName: string }
+  /** `notified` is false when the system may not show it, so the app should. */
+  | { type: 'alert'; alert: Alert; notified: boolean }
+  | { type: 'offline' }
+  | { type: 'identity_replaced' };

@@ -1,0 +1,92 @@
+import { APP_SCHEME } from '@meetup-eta/core';
+import { nameOf } from '@meetup-eta/wording';
+import { ignoring } from '../failure';
+import type { Parts } from '../parts';
+
+type Needs = Pick<
+  Parts,
+  | 'api'
+  | 'cache'
+  | 'erasures'
+  | 'errands'
+  | 'events'
+  | 'identity'
+  | 'ports'
+  | 'preferences'
+  | 'serverUrl'
+  | 'socket'
+  | 'store'
+  | 'sync'
+>;
+
+/** What happens to an identity as a whole: recovered, renamed, carried over, replaced or erased. */
+export class Account {
+  constructor(private readonly parts: Needs) {
+    parts.identity.onReplaced(() => this.#offerRejoining());
+  }
+
+  /** Safari clears a site's storage after a week, but not its cookie. */
+  async recover(): Promise<void> {
+    const { api, erasures, identity, ports } = this.parts;
+    if (identity.profile || !ports.network.keepsCookies || erasures.pending.length > 0) return;
+    const answer = await api.call('recoverIdentity', { once: true }).catch(ignoring());
+    if (answer?.identity) await identity.adopt(answer.identity);
+  }
+
+  reconcile(): void {
+    const { api, errands, identity } = this.parts;
+    if (identity.isProfileSent) return;
+    errands.ensure('profile', async () => {
+      const { profile } = identity;
+      if (!profile) return;
+      await api.call('updateMe', { body: profile, once: true });
+      await identity.markProfileSent(profile);
+    });
+  }
+
+  /** A single-use link that opens the phone app as this same person. */
+  async createHandoffLink(): Promise<string> {
+    const { ticket } = await this.parts.api.call('createHandoff', {});
+    const query = new URLSearchParams({ ticket, server: this.parts.serverUrl });
+    return `${APP_SCHEME}://handoff?${query}`;
+  }
+
+  /**
+   * Becomes the person who made the link, bringing along any meetups of this device's own. Whoever
+   * made the link then shares those meetups, so ask first.
+   */
+  async redeemHandoff(ticket: string): Promise<void> {
+    const { api, identity, socket, sync } = this.parts;
+    // Left open, the socket would sign in again as the identity that the merge erases.
+    socket.stop();
+    try {
+      const merge = identity.credentials ?? undefined;
+      await identity.adopt(await api.call('redeemHandoff', { body: { ticket, merge } }));
+      await sync.fetchAll();
+    } finally {
+      if (identity.profile) socket.reopen();
+    }
+  }
+
+  /** Erases the device at once, and the server as soon as it can be reached. */
+  async eraseEverything(): Promise<void> {
+    const { cache, erasures, errands, identity, ports, socket, store } = this.parts;
+    if (identity.credentials) await erasures.add(identity.credentials);
+    errands.cancelAll();
+    const forgotten = identity.forget();
+    socket.stop();
+    cache.clear();
+    store.clear();
+    erasures.send();
+    const files = await ports.files.list();
+    await Promise.all([forgotten, store.flush(), ...files.map((name) => ports.files.remove(name))]);
+  }
+
+  #offerRejoining(): void {
+    const { cache, events, preferences } = this.parts;
+    const lost = cache.current().map(({ meetup }) => meetup);
+    for (const { id } of lost) cache.forget(id);
+    preferences.update({ toRejoin: lost.map((each) => ({ name: nameOf(each), code: each.code })) });
+    events.emit({ type: 'identity_replaced' });
+  }
+}

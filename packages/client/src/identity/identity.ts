@@ -1,0 +1,137 @@
+import { type Profile, type ProfileId, profileInput } from '@meetup-eta/core';
+import { v4 as uuid } from 'uuid';
+import { Failure, isFailure } from '../failure';
+import type { TokenSource } from '../network/api';
+import type { Http } from '../network/http';
+import type { Changes } from '../runtime/changes';
+import { Emitter } from '../runtime/emitter';
+import type { IdentityRecord } from '../storage/records';
+import type { SecretRecord } from '../storage/secret-record';
+
+export interface WholeIdentity extends Profile {
+  profileId: ProfileId;
+  secret: string;
+  token: string;
+}
+
+/** The device picks its secret, so a sign-up whose answer is lost can be repeated without a twin. */
+function newRecord(profile: Profile): IdentityRecord {
+  return { profile, secret: uuid() + uuid(), profileId: null, isProfileSent: true };
+}
+
+/** Who this device is, and the token that proves it. */
+export class Identity implements TokenSource {
+  #token: string | null = null;
+  #renewal: Promise<string> | null = null;
+  readonly #replaced = new Emitter();
+
+  /** The server no longer knew this identity, so a new one took its name and avatar. */
+  readonly onReplaced = this.#replaced.subscribe;
+
+  constructor(
+    private readonly record: SecretRecord<IdentityRecord>,
+    private readonly http: Http,
+    private readonly changes: Changes,
+  ) {}
+
+  /** Null until onboarding is done. */
+  get profile(): Profile | null {
+    return this.record.value?.profile ?? null;
+  }
+
+  /** Null until the server has first been reached. */
+  get profileId(): ProfileId | null {
+    return this.record.value?.profileId ?? null;
+  }
+
+  get credentials(): { profileId: ProfileId; secret: string } | null {
+    const known = this.record.value;
+    return known?.profileId ? { profileId: known.profileId, secret: known.secret } : null;
+  }
+
+  get isProfileSent(): boolean {
+    return this.record.value?.isProfileSent ?? true;
+  }
+
+  /** Onboards, or changes the name and avatar. It works offline. */
+  async setProfile(input: Profile): Promise<void> {
+    const { data: profile } = profileInput.safeParse(input);
+    if (!profile) throw new Failure('invalid_request');
+    const known = this.record.value;
+    await this.#save(known ? { ...known, profile, isProfileSent: false } : newRecord(profile));
+  }
+
+  async markProfileSent(profile: Profile): Promise<void> {
+    const known = this.record.value;
+    if (known?.profile === profile) await this.#save({ ...known, isProfileSent: true });
+  }
+
+  async adopt({ profileId, secret, token, displayName, avatarId }: WholeIdentity): Promise<void> {
+    this.#token = token;
+    await this.#save({
+      profile: { displayName, avatarId },
+      secret,
+      profileId,
+      isProfileSent: true,
+    });
+  }
+
+  async forget(): Promise<void> {
+    this.#token = null;
+    this.#renewal = null;
+    await this.#save(null);
+  }
+
+  /** Everyone who asks during a renewal gets the same one. */
+  async token(): Promise<string> {
+    if (this.#token !== null) return this.#token;
+    this.#renewal ??= this.#renew().finally(() => {
+      this.#renewal = null;
+    });
+    return this.#renewal;
+  }
+
+  discard(token: string): void {
+    if (this.#token === token) this.#token = null;
+  }
+
+  async #renew(): Promise<string> {
+    const credentials = this.credentials;
+    if (!credentials) return this.#signUp();
+    try {
+      const { token } = await this.http.call('createToken', { body: credentials, once: true });
+      this.#stillHolding(credentials.secret);
+      this.#token = token;
+      return token;
+    } catch (error) {
+      if (!isFailure(error, 'unknown_identity')) throw error;
+      await this.#save(newRecord(this.#stillHolding(credentials.secret).profile));
+      this.#replaced.emit();
+      return this.#signUp();
+    }
+  }
+
+  async #signUp(): Promise<string> {
+    if (!this.record.value) throw new Failure('unauthorized');
+    const { profile, secret } = this.record.value;
+    const { profileId, token } = await this.http.call('createIdentity', {
+      body: { ...profile, secret },
+      once: true,
+    });
+    await this.#save({ ...this.#stillHolding(secret), profileId });
+    this.#token = token;
+    return token;
+  }
+
+  /** An answer that comes after the identity was deleted must not bring it back. */
+  #stillHolding(secret: string): IdentityRecord {
+    if (this.record.value?.secret !== secret) throw new Failure('unauthorized');
+    return this.record.value;
+  }
+
+  async #save(record: IdentityRecord | null): Promise<void> {
+    const saved = this.record.save(record);
+    this.changes.notify();
+    await saved;
+  }
+}

@@ -1,0 +1,129 @@
+import {
+  applyChanges,
+  type Changes,
+  isOver,
+  type MeetupId,
+  type Participant,
+  stateAt,
+  type View,
+} from '@meetup-eta/core';
+import type { Parts } from '../parts';
+
+/** How many past meetups are kept for "Plan again". */
+const PAST_KEPT = 20;
+
+/** The device's copy of each meetup, as the server last showed it. */
+export class MeetupCache {
+  /** Counts writes, so that an answer can tell whether it was overtaken on its way. */
+  #revision = 0;
+  #clearedAt = 0;
+  readonly #writtenAt = new Map<MeetupId, number>();
+
+  constructor(private readonly parts: Pick<Parts, 'clock' | 'events' | 'identity' | 'tables'>) {}
+
+  /** With its state as of now, which may be later than the server last said. */
+  get(id: MeetupId): View | undefined {
+    const view = this.parts.tables.meetups.get(id);
+    return view && this.#asOfNow(view);
+  }
+
+  all(): View[] {
+    return this.parts.tables.meetups.values().map((view) => this.#asOfNow(view));
+  }
+
+  /** Those that are scheduled or live. */
+  current(): View[] {
+    return this.all().filter(({ meetup }) => !isOver(meetup.state));
+  }
+
+  /** Those that the server has not yet said are over: a host may have extended one unheard. */
+  unsettled(): MeetupId[] {
+    const views = this.parts.tables.meetups.values();
+    return views.filter(({ meetup }) => !isOver(meetup.state)).map(({ meetup }) => meetup.id);
+  }
+
+  myRow(view: View | undefined): Participant | undefined {
+    return view?.participants.find(({ profileId }) => profileId === this.parts.identity.profileId);
+  }
+
+  /** Call before a request. The result says whether a meetup has been written since. */
+  watchForWrites(): (id: MeetupId) => boolean {
+    const since = this.#revision;
+    return (id) => Math.max(this.#clearedAt, this.#writtenAt.get(id) ?? 0) > since;
+  }
+
+  put(view: View): void {
+    // A view read just before this device's last status was stored must not take that status back.
+    const mine = this.myRow(this.parts.tables.meetups.get(view.meetup.id));
+    const participants = view.participants.map((row) =>
+      row.profileId === mine?.profileId && mine.updatedAt > row.updatedAt
+        ? { ...row, status: mine.status, etaAt: mine.etaAt, updatedAt: mine.updatedAt }
+        : row,
+    );
+    this.#write({ ...view, participants });
+    if (isOver(view.meetup.state)) this.#retire(view.meetup.id);
+  }
+
+  apply(changes: Changes): void {
+    const view = this.parts.tables.meetups.get(changes.meetupId);
+    if (!view?.me.joinedLive) return;
+    this.#write({ ...view, participants: applyChanges(view.participants, changes) });
+  }
+
+  /** For a meetup that the server has ended, or no longer shows to this member. */
+  markEnded(id: MeetupId): void {
+    const view = this.parts.tables.meetups.get(id);
+    if (!view || isOver(view.meetup.state)) return;
+    const endedAt = Math.min(this.parts.clock.now(), view.meetup.expiresAt);
+    const meetup = { ...view.meetup, state: 'ended', endedAt } as const;
+    this.put({ meetup, participants: [], me: { ...view.me, joinedLive: false } });
+  }
+
+  forget(id: MeetupId): void {
+    const { meetups, outbox, sent, trips } = this.parts.tables;
+    this.#writtenAt.set(id, ++this.#revision);
+    for (const table of [meetups, outbox, sent, trips]) table.delete(id);
+  }
+
+  clear(): void {
+    this.#clearedAt = ++this.#revision;
+    this.parts.tables.meetups.clear();
+  }
+
+  #asOfNow(view: View): View {
+    if (isOver(view.meetup.state)) return view;
+    const state = stateAt(view.meetup, this.parts.clock.now());
+    if (state === view.meetup.state) return view;
+    const meetup = { ...view.meetup, state };
+    if (!isOver(state)) return { meetup, participants: view.participants, me: view.me };
+    return { meetup, participants: [], me: { ...view.me, joinedLive: false } };
+  }
+
+  #write(view: View): void {
+    const { id } = view.meetup;
+    const before = this.parts.tables.meetups.get(id);
+    this.#writtenAt.set(id, ++this.#revision);
+    this.parts.tables.meetups.set(id, view);
+    if (before) this.#announceArrivals(before, view);
+  }
+
+  #announceArrivals(before: View, after: View): void {
+    const expected = new Set(
+      before.participants.filter(({ status }) => status !== 'arrived').map((row) => row.profileId),
+    );
+    for (const { profileId, status, displayName } of after.participants) {
+      const isNews = status === 'arrived' && expected.has(profileId);
+      if (isNews && profileId !== this.parts.identity.profileId) {
+        this.parts.events.emit({ type: 'arrived', meetupId: after.meetup.id, displayName });
+      }
+    }
+  }
+
+  #retire(id: MeetupId): void {
+    this.parts.tables.outbox.delete(id);
+    const past = this.all()
+      .filter(({ meetup }) => isOver(meetup.state))
+      .sort((one, other) => (other.meetup.endedAt ?? 0) - (one.meetup.endedAt ?? 0));
+    for (const { meetup } of past.slice(PAST_KEPT)) this.forget(meetup.id);
+  }
+}

@@ -1,0 +1,141 @@
+import type { Meetup, MeetupChanges, MeetupId, NewMeetup, ProfileId, View } from '@meetup-eta/core';
+import { v4 as uuid } from 'uuid';
+import { Failure, ignoring } from '../failure';
+import type { Parts } from '../parts';
+
+type Needs = Pick<Parts, 'api' | 'cache' | 'preferences' | 'savedPlaces' | 'sync' | 'trips'>;
+
+/** A form keeps one of these across tries, so that a retried create makes one meetup. */
+export function newMeetupId(): MeetupId {
+  return uuid() as MeetupId;
+}
+
+/** What a member or host can do to a meetup. Each needs a connection and rejects with a `Failure`. */
+export class Meetups {
+  constructor(private readonly parts: Needs) {}
+
+  get(id: MeetupId): View | undefined {
+    return this.parts.cache.get(id);
+  }
+
+  all(): View[] {
+    return this.parts.cache.all();
+  }
+
+  /** The scheduled or live meetup with this code, if this device is already in it. */
+  withCode(code: string): View | undefined {
+    return this.parts.cache.current().find(({ meetup }) => meetup.code === code);
+  }
+
+  async preview(code: string): Promise<Meetup> {
+    return (await this.parts.api.call('previewMeetup', { body: { code } })).meetup;
+  }
+
+  async create(draft: NewMeetup): Promise<MeetupId> {
+    const id = draft.id ?? newMeetupId();
+    const { meetup } = await this.#keep(
+      id,
+      this.parts.api.call('createMeetup', { body: { ...draft, id } }),
+    );
+    this.parts.trips.accept(meetup);
+    this.parts.savedPlaces.noteUse(meetup);
+    return id;
+  }
+
+  /** Takes the meetup as it was previewed: that is the place its guest agreed to. */
+  async join(previewed: Meetup, intent: 'save' | 'join'): Promise<MeetupId> {
+    const { preferences, trips } = this.parts;
+    const id = await this.#enter(previewed, intent);
+    trips.accept({ ...previewed, id });
+    const { toRejoin } = preferences.current;
+    preferences.update({ toRejoin: toRejoin.filter(({ code }) => code !== previewed.code) });
+    return id;
+  }
+
+  /** "Join now" on a saved plan. If the place has moved since, it still waits to be accepted. */
+  async joinLive(id: MeetupId): Promise<void> {
+    const { meetup } = this.#known(id);
+    if (!this.parts.trips.get(id).accepted) this.parts.trips.accept(meetup);
+    await this.#enter(meetup, 'join');
+  }
+
+  async edit(id: MeetupId, changes: MeetupChanges): Promise<void> {
+    const { api, savedPlaces, trips } = this.parts;
+    const { meetup } = await this.#keep(
+      id,
+      api.call('editMeetup', { params: { id }, body: changes }),
+    );
+    const isMoved = changes.destLat !== undefined || changes.destLon !== undefined;
+    if (isMoved) savedPlaces.noteUse(meetup);
+    if (isMoved || changes.arrivalRadius !== undefined) trips.accept(meetup);
+  }
+
+  async leave(id: MeetupId, reason?: 'cant_make_it'): Promise<void> {
+    await this.parts.api
+      .call('leaveMeetup', { params: { id }, body: { reason } })
+      .catch(ignoring('not_found', 'ended'));
+    this.parts.cache.forget(id);
+  }
+
+  /** Ends or cancels it. A weekly meetup goes on to its next week unless `repeatsWeekly` is off. */
+  async end(id: MeetupId): Promise<void> {
+    await this.parts.api.call('endMeetup', { params: { id } }).catch(ignoring('ended'));
+    this.parts.cache.markEnded(id);
+    this.parts.sync.refresh();
+  }
+
+  /** Takes a past meetup off this device. */
+  dismiss(id: MeetupId): void {
+    this.parts.cache.forget(id);
+  }
+
+  async startNow(id: MeetupId): Promise<void> {
+    await this.#keep(id, this.parts.api.call('startMeetup', { params: { id } }));
+  }
+
+  async extend(id: MeetupId): Promise<void> {
+    const body = { expiresAt: this.#known(id).meetup.expiresAt };
+    await this.#keep(id, this.parts.api.call('extendMeetup', { params: { id }, body }));
+  }
+
+  async replaceCode(id: MeetupId): Promise<void> {
+    await this.#keep(id, this.parts.api.call('replaceCode', { params: { id } }));
+  }
+
+  async handOver(id: MeetupId, profileId: ProfileId): Promise<void> {
+    await this.#keep(
+      id,
+      this.parts.api.call('handOverHost', { params: { id }, body: { profileId } }),
+    );
+  }
+
+  async remove(id: MeetupId, profileId: ProfileId): Promise<void> {
+    await this.parts.api
+      .call('removeMember', { params: { id, profileId } })
+      .catch(ignoring('not_found'));
+    this.parts.cache.apply({ type: 'changes', meetupId: id, left: [profileId] });
+  }
+
+  async #enter({ id, code }: Meetup, intent: 'save' | 'join'): Promise<MeetupId> {
+    const view = await this.#keep(
+      id,
+      this.parts.api.call('joinMeetup', { body: { code, intent } }),
+    );
+    return view.meetup.id;
+  }
+
+  /** Caches an answer, unless the socket has spoken since: then it has said this too, or will. */
+  async #keep(id: MeetupId, call: Promise<View>): Promise<View> {
+    const { cache, sync } = this.parts;
+    const wasOvertaken = cache.watchForWrites();
+    const view = await call;
+    if (!sync.isSubscribed(id) || !wasOvertaken(id)) cache.put(view);
+    return view;
+  }
+
+  #known(id: MeetupId): View {
+    const view = this.get(id);
+    if (!view) throw new Failure('not_found');
+    return view;
+  }
+}

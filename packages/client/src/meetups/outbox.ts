@@ -1,0 +1,108 @@
+import { type LiveStatus, type MeetupId, schema, toStatusRow, type View } from '@meetup-eta/core';
+import * as z from 'zod';
+import { Failure, isFailure } from '../failure';
+import { PATIENCE, withDeadline } from '../network/deadline';
+import type { Parts } from '../parts';
+
+type Needs = Pick<
+  Parts,
+  'api' | 'cache' | 'clock' | 'connection' | 'errands' | 'identity' | 'socket' | 'sync' | 'tables'
+>;
+
+/** One slot per meetup, holding the newest status that the server has not yet stored. */
+export class Outbox {
+  #lastFrameId = 0;
+
+  constructor(private readonly parts: Needs) {}
+
+  /** This device's status as it stands: unsent, or else as the server has it. */
+  myStatus(id: MeetupId): LiveStatus | undefined {
+    const { cache, tables } = this.parts;
+    const stored = cache.myRow(cache.get(id));
+    const unsent = tables.outbox.get(id);
+    return stored && unsent && unsent.updatedAt >= stored.updatedAt ? unsent : stored;
+  }
+
+  /** The view as this device's owner should see it, with their own row ahead of the server's. */
+  withMyStatus(view: View): View {
+    const stored = this.parts.cache.myRow(view);
+    const mine = this.myStatus(view.meetup.id);
+    if (mine === stored) return view;
+    const participants = view.participants.map((row) =>
+      row === stored ? { ...row, ...mine } : row,
+    );
+    return { ...view, participants };
+  }
+
+  /** Whether to say "not sent yet". A status on its way over a working connection is not worth it. */
+  isHeldUp(id: MeetupId): boolean {
+    return this.parts.connection.isOffline && this.parts.tables.outbox.get(id) !== undefined;
+  }
+
+  put(id: MeetupId, { status, etaAt }: Omit<LiveStatus, 'updatedAt'>): void {
+    // The corrected clock can trail the server's a little, and the server ignores an older write.
+    const updatedAt = Math.max(this.parts.clock.now(), this.myStatus(id)?.updatedAt ?? 0);
+    this.parts.tables.outbox.set(id, { status, etaAt, updatedAt });
+    this.#flush(id);
+  }
+
+  /** Sends what was left when the app last closed. */
+  resume(): void {
+    for (const [id] of this.parts.tables.outbox.entries()) this.#flush(id);
+  }
+
+  #flush(id: MeetupId): void {
+    const { cache, errands, identity, sync, tables } = this.parts;
+    errands.run(`status ${id}`, async () => {
+      const status = tables.outbox.get(id);
+      if (!status) return;
+      try {
+        const text = await this.#send(id, status);
+        if (!identity.profileId || !cache.get(id)) return;
+        tables.sent.set(id, { text, sentAt: this.parts.clock.now() });
+        const statuses = [toStatusRow(identity.profileId, status)];
+        cache.apply({ type: 'changes', meetupId: id, statuses });
+      } catch (error) {
+        if (!isFailure(error) || error.isTemporary) throw error;
+        if (error.code === 'ended') cache.markEnded(id);
+        else sync.refresh();
+      }
+      if (tables.outbox.get(id) === status) tables.outbox.delete(id);
+    });
+  }
+
+  /** Resolves with the message as it was sent, once the server has stored it. */
+  async #send(id: MeetupId, status: LiveStatus): Promise<string> {
+    const { api, clock, socket } = this.parts;
+    if (socket.isReady) {
+      try {
+        return await this.#sendBySocket(id, status);
+      } catch (error) {
+        if (!isFailure(error, 'offline')) throw error;
+      }
+    }
+    // ky's own time-out stands still while Android holds timers, and this one does not.
+    const put = api.call('putStatus', { params: { id }, body: status, once: true });
+    await withDeadline(clock, 2 * PATIENCE, put);
+    return JSON.stringify(z.encode(schema.liveStatus, status));
+  }
+
+  #sendBySocket(meetupId: MeetupId, status: LiveStatus): Promise<string> {
+    const { clock, socket } = this.parts;
+    const id = ++this.#lastFrameId;
+    const subscriptions: (() => void)[] = [];
+    const answered = new Promise<string>((resolve, reject) => {
+      const text = socket.send({ type: 'status', id, meetupId, ...status });
+      subscriptions.push(
+        socket.onDrop(() => reject(new Failure('offline'))),
+        socket.onFrame((frame) => {
+          if (frame.type === 'ack' && frame.id === id) resolve(text);
+          if (frame.type === 'refused' && frame.id === id) reject(new Failure(frame.error.code));
+        }),
+      );
+    });
+    return withDeadline(clock, PATIENCE, answered).finally(() => {
+      for (const unsubscribe of subscriptions) unsubscribe();
+    });
+  }
+}

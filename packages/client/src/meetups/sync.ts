@@ -1,0 +1,94 @@
+import { type Cancel, type MeetupId, SECOND, type ServerFrame } from '@meetup-eta/core';
+import type { Parts } from '../parts';
+import { repeat } from '../runtime/corrected-clock';
+
+const POLL_INTERVAL = 30 * SECOND;
+
+type Needs = Pick<Parts, 'api' | 'cache' | 'clock' | 'errands' | 'identity' | 'inbox' | 'socket'>;
+
+/** Keeps the cache equal to the server: by socket when there is one, by polling when not. */
+export class Sync {
+  readonly #subscribed = new Set<MeetupId>();
+  #stopPolling: Cancel | null = null;
+
+  constructor(private readonly parts: Needs) {
+    parts.socket.onFrame((frame) => this.#receive(frame));
+    parts.socket.onDrop(({ wasReady }) => {
+      this.#subscribed.clear();
+      // A socket that just dropped usually reopens in a moment. Polling starts if it does not.
+      if (!wasReady) this.#poll();
+    });
+  }
+
+  isSubscribed(id: MeetupId): boolean {
+    return this.#subscribed.has(id);
+  }
+
+  reconcile(): void {
+    const { cache, identity, socket } = this.parts;
+    if (!identity.profile) {
+      this.#endPolling();
+      return;
+    }
+    if (!socket.isReady) return;
+    const wanted = new Set(cache.unsettled());
+    for (const id of this.#subscribed) if (!wanted.has(id)) this.#subscribed.delete(id);
+    for (const meetupId of wanted) {
+      if (!this.#subscribed.has(meetupId)) socket.send({ type: 'subscribe', meetupId });
+      this.#subscribed.add(meetupId);
+    }
+  }
+
+  /** Asks for everything in the background, which also finds meetups this device has not seen. */
+  refresh(): void {
+    if (this.parts.identity.profile) this.parts.errands.run('refresh', () => this.fetchAll());
+  }
+
+  async fetchAll(): Promise<void> {
+    const { api, cache, inbox } = this.parts;
+    const wasOvertaken = cache.watchForWrites();
+    const { meetups, notices } = await api.call('getMe', { once: true });
+    const listed = new Set(meetups.map(({ meetup }) => meetup.id));
+    for (const view of meetups) if (!wasOvertaken(view.meetup.id)) cache.put(view);
+    for (const id of cache.unsettled())
+      if (!listed.has(id) && !wasOvertaken(id)) cache.markEnded(id);
+    inbox.receive(notices);
+  }
+
+  #receive(frame: ServerFrame): void {
+    const { cache, inbox } = this.parts;
+    switch (frame.type) {
+      case 'ready':
+        this.#endPolling();
+        this.reconcile();
+        break;
+      case 'view':
+        // One still in flight when the member left must not bring the meetup back.
+        if (cache.get(frame.view.meetup.id)) cache.put(frame.view);
+        break;
+      case 'changes':
+        cache.apply(frame);
+        break;
+      case 'gone':
+        cache.markEnded(frame.meetupId);
+        break;
+      case 'notices':
+        // A notice of an unknown meetup, such as next week's, waits until that has been fetched.
+        if (frame.notices.some(({ meetupId }) => !cache.get(meetupId))) this.refresh();
+        else inbox.receive(frame.notices);
+        break;
+    }
+  }
+
+  #poll(): void {
+    if (this.#stopPolling) return;
+    const poll = (): void => this.parts.errands.ensure('refresh', () => this.fetchAll());
+    this.#stopPolling = repeat(this.parts.clock, POLL_INTERVAL, poll);
+    poll();
+  }
+
+  #endPolling(): void {
+    this.#stopPolling?.();
+    this.#stopPolling = null;
+  }
+}

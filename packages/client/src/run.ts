@@ -1,0 +1,79 @@
+import { type Cancel, SECOND } from '@meetup-eta/core';
+import type { Parts } from './parts';
+import { repeat } from './runtime/corrected-clock';
+import { report } from './runtime/report';
+
+/** Staleness, "due", going live and expiry all come with time alone. */
+const TICK = 10 * SECOND;
+
+/**
+ * Sets a client going. After any change, each part below brings the outside world (socket, location
+ * watch, reminders, live views) in line with what is stored. So no action has to remember to start
+ * or stop anything, and a restart needs no special case.
+ */
+export function run(parts: Parts): Cancel {
+  const { changes, clock, connection, errands, events, identity, ports, server, socket, sync } =
+    parts;
+  const reconcilers = [
+    parts.account,
+    parts.sync,
+    parts.fields,
+    parts.sharing,
+    parts.leaveBy,
+    parts.reminders,
+    parts.liveViews,
+    parts.pushTargets,
+  ];
+  let hasProfile = false;
+  changes.subscribe(() => {
+    if (hasProfile !== (identity.profile !== null)) {
+      hasProfile = !hasProfile;
+      if (hasProfile) goOnline();
+    }
+    for (const each of reconcilers) each.reconcile();
+  });
+
+  connection.onChange(() => {
+    if (connection.isOffline) events.emit({ type: 'offline' });
+    else errands.hurryAll();
+    changes.notify();
+  });
+
+  function goOnline(): void {
+    if (!ports.device.isOnline()) connection.lost();
+    errands.hurryAll();
+    server.refresh();
+    if (!identity.profile) return;
+    socket.reopen();
+    sync.refresh();
+  }
+
+  const stopListening = ports.device.onChange(() => {
+    clock.catchUp();
+    changes.notify();
+    if (ports.device.isInForeground()) {
+      parts.permissions.refresh().catch(report);
+      parts.liveViews.adopt();
+    }
+    goOnline();
+  });
+
+  repeat(clock, TICK, changes.notify);
+  parts.liveViews.adopt();
+  parts.erasures.send();
+  parts.outbox.resume();
+  parts.fields.reconcile();
+  parts.fields.removeUnused().catch(report);
+  server.refresh();
+  changes.notify();
+
+  return () => {
+    stopListening();
+    changes.stop();
+    socket.stop();
+    errands.stop();
+    clock.stop();
+    parts.pushTargets.stop();
+    parts.locator.setWatching(false);
+  };
+}

@@ -1,0 +1,24 @@
+// An exact travel time is a ring around the destination, so durations are rounded before they are
+// added to the time. Rounding the clock time instead would be undone by a few samples.
+
+const BAND_MINUTES = 5;
+/** How far past its edge an estimate must go before it leaves a band. */
+const BAND_GRIP_MINUTES = 0.5;
+
+/** Past this it is a flight or a train, and the person is asked instead. */
+export const LONGEST_ESTIMATE_MINUTES = 8 * 60;
+
+export function minutesUnderWay(seconds: number): number {
+  return Math.max(1, Math.round(seconds / 60));
+}
+
+/**
+ * The five-minute band of someone waiting. It holds on to the last band shared, or someone at a
+ * band's edge would flip with every restart of the app, and show exactly where that edge is.
+ */
+export function minutesWhileWaiting(seconds: number, lastBand: number | null): number {
+  const minutes = seconds / 60;
+  const reach = BAND_MINUTES / 2 + BAND_GRIP_MINUTES;
+  if (lastBand !== null && Math.abs(minutes - lastBand) <= reach) return lastBand;
+  return Math.max(1, Math.round(minutes / BAND_MINUTES)) * BAND_MINUTES;
+}

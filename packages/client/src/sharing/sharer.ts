@@ -1,0 +1,98 @@
+import {
+  type Cancel,
+  destinationOf,
+  type ExpectedStatus,
+  type Instant,
+  isExpected,
+  type LiveStatus,
+  type Meetup,
+  type MeetupId,
+  MINUTE,
+  type Status,
+} from '@meetup-eta/core';
+import { type Fix, isWithin, Trip } from '@meetup-eta/travel';
+import type { Parts } from '../parts';
+import { repeat } from '../runtime/corrected-clock';
+import { EtaEstimator, type EtaNeeds, type EtaSource } from './eta';
+
+const BEAT = MINUTE;
+/** Between beats, a smaller change waits: uploading every 200 m would tell speed. */
+const WORTH_SENDING = 2 * MINUTE;
+
+export type SharerNeeds = EtaNeeds & Pick<Parts, 'cache' | 'changes' | 'outbox'>;
+
+/** Shares one member's time with one meetup, for as long as they are waiting or on the way. */
+export class Sharer {
+  source: EtaSource = 'no_fix';
+  readonly stop: Cancel;
+  readonly #trip = new Trip();
+  readonly #estimator: EtaEstimator;
+
+  constructor(
+    private readonly parts: SharerNeeds,
+    private readonly id: MeetupId,
+  ) {
+    this.#estimator = new EtaEstimator(parts, this.#trip);
+    this.stop = repeat(parts.clock, BEAT, () => this.#beat());
+  }
+
+  /** Returns the status that this fix calls for, if it is another. Arrival is tested on every fix. */
+  observe(fix: Fix): Status | null {
+    const { trips } = this.parts;
+    const now = this.#situation();
+    if (!now || trips.awaitsConsent(now.meetup)) return null;
+    const { meetup, status } = now;
+    this.#trip.observe(fix);
+
+    const isThere = isWithin(fix, destinationOf(meetup), meetup.arrivalRadius);
+    if (trips.get(this.id).holdsArrival) {
+      if (isThere === false) trips.update(this.id, { holdsArrival: false });
+    } else if (isThere) return 'arrived';
+    if (status === 'waiting') return this.#trip.hasDeparted() ? 'on_the_way' : null;
+
+    const route = this.#estimator.routeTo(meetup);
+    if (route) this.#trip.trackPace(route);
+    return null;
+  }
+
+  /** The time to go with a new status or a new choice. */
+  freshEta(meetup: Meetup, status: ExpectedStatus): Instant | null {
+    this.#estimator.expire();
+    return this.#estimate(meetup, status);
+  }
+
+  /** Between beats: sends the time if it has come, gone or moved by enough. */
+  review(): void {
+    const now = this.#situation();
+    if (!now) return;
+    const { meetup, status, shared } = now;
+    const etaAt = this.#estimate(meetup, status);
+    if (this.source === 'no_fix' || etaAt === shared.etaAt) return;
+    const isSmall =
+      etaAt !== null && shared.etaAt !== null && Math.abs(etaAt - shared.etaAt) < WORTH_SENDING;
+    if (!isSmall) this.parts.outbox.put(this.id, { status, etaAt });
+  }
+
+  #beat(): void {
+    const now = this.#situation();
+    if (!now) return;
+    const etaAt = this.freshEta(now.meetup, now.status);
+    // With no fix there is no news. The last time stands, and the group sees it grow stale.
+    if (this.source === 'no_fix' && now.shared.etaAt !== null) return;
+    this.parts.outbox.put(this.id, { status: now.status, etaAt });
+  }
+
+  #estimate(meetup: Meetup, status: ExpectedStatus): Instant | null {
+    const { at, source } = this.#estimator.estimate(meetup, status);
+    if (source !== this.source) this.parts.changes.notify();
+    this.source = source;
+    return at;
+  }
+
+  #situation(): { meetup: Meetup; status: ExpectedStatus; shared: LiveStatus } | null {
+    const meetup = this.parts.cache.get(this.id)?.meetup;
+    const shared = this.parts.outbox.myStatus(this.id);
+    if (!meetup || !shared || !isExpected(shared.status)) return null;
+    return { meetup, status: shared.status, shared };
+  }
+}

@@ -1,0 +1,59 @@
+import { destinationOf, isSamePlace, type Meetup, type MeetupId } from '@meetup-eta/core';
+import type { Parts } from '../parts';
+import type { TripRecord } from '../storage/records';
+
+const NEW_TRIP: TripRecord = {
+  mode: 'drive',
+  reminderOn: true,
+  accepted: null,
+  lastTravel: null,
+  waitingMinutes: null,
+  givenTravelMinutes: null,
+  givenEtaAt: null,
+  setOffAt: null,
+  arrivedAt: null,
+  holdsArrival: false,
+};
+
+/** Each meetup's choices that stay on the device. */
+export class Trips {
+  constructor(private readonly parts: Pick<Parts, 'cache' | 'tables'>) {}
+
+  get(id: MeetupId): TripRecord {
+    return this.parts.tables.trips.get(id) ?? this.#fromLastWeek(id) ?? NEW_TRIP;
+  }
+
+  update(id: MeetupId, changes: Partial<TripRecord>): void {
+    if (this.parts.cache.get(id)) this.parts.tables.trips.set(id, { ...this.get(id), ...changes });
+  }
+
+  accept(meetup: Meetup): void {
+    const accepted = { ...destinationOf(meetup), radius: meetup.arrivalRadius };
+    this.update(meetup.id, { accepted });
+  }
+
+  /**
+   * Travel times to three places would pin down where someone is. So once the destination is no
+   * longer the accepted one, or its radius has grown, nothing is shared until its owner agrees.
+   */
+  awaitsConsent(meetup: Meetup): 'moved' | 'widened' | 'unconfirmed' | null {
+    const { accepted } = this.get(meetup.id);
+    if (!accepted) return 'unconfirmed';
+    if (!isSamePlace(accepted, destinationOf(meetup))) return 'moved';
+    return meetup.arrivalRadius > accepted.radius ? 'widened' : null;
+  }
+
+  /** A weekly meetup keeps its code, and its members keep their way of getting there. */
+  #fromLastWeek(id: MeetupId): TripRecord | undefined {
+    const { meetups, trips } = this.parts.tables;
+    const code = meetups.get(id)?.meetup.code;
+    const [, earlier] =
+      trips
+        .entries()
+        .reverse()
+        .find(([other]) => meetups.get(other)?.meetup.code === code) ?? [];
+    if (!earlier) return undefined;
+    const { mode, reminderOn, accepted, givenTravelMinutes } = earlier;
+    return { ...NEW_TRIP, mode, reminderOn, accepted, givenTravelMinutes };
+  }
+}

@@ -1,0 +1,84 @@
+import { endpoints, schema } from '@meetup-eta/core';
+import * as z from 'zod';
+
+// What the device stores. Every later release must open it: a new field needs a migration in
+// storage.ts, and a higher STORE_FORMAT.
+export const STORE_FORMAT = 1;
+
+export const TRAVEL_MODES = ['drive', 'cycle', 'walk', 'transit'] as const;
+export type TravelMode = (typeof TRAVEL_MODES)[number];
+
+const destination = z.object({ lat: z.number(), lon: z.number() });
+
+/** What only this device knows about its owner's way to one meetup. It holds no position. */
+export const tripRecord = z.object({
+  mode: z.enum(TRAVEL_MODES),
+  reminderOn: z.boolean(),
+  /** The place and radius that the owner last agreed to be timed against. */
+  accepted: destination.extend({ radius: z.number() }).nullable(),
+  /** The last estimate, for leave-by. */
+  lastTravel: z
+    .object({
+      minutes: z.number(),
+      approximate: z.boolean(),
+      estimatedAt: z.number(),
+      to: destination,
+      mode: z.enum(TRAVEL_MODES),
+    })
+    .nullable(),
+  /** The five-minute band last shared while waiting. */
+  waitingMinutes: z.number().nullable(),
+  givenTravelMinutes: z.number().nullable(),
+  givenEtaAt: z.number().nullable(),
+  setOffAt: z.number().nullable(),
+  /** The destination as it was on arrival. */
+  arrivedAt: destination.nullable(),
+  /** After "Not here yet", until the device has been outside the radius. */
+  holdsArrival: z.boolean(),
+});
+export type TripRecord = z.output<typeof tripRecord>;
+
+export const savedDestination = destination.extend({
+  id: z.string(),
+  name: z.string(),
+  address: z.string().nullable(),
+  kind: z.enum(['favorite', 'recent']),
+  usedAt: z.number(),
+});
+export type SavedDestination = z.output<typeof savedDestination>;
+
+/** When an alert was shown, or when the system will show it. */
+export const alertRecord = z.object({ at: z.number() });
+
+/** The last status message, exactly as it left the device. */
+export const sentRecord = z.object({ text: z.string(), sentAt: z.number() });
+export type SentRecord = z.output<typeof sentRecord>;
+
+export const preferencesRecord = z.object({
+  leaveBufferMin: z.number(),
+  hasSeenNotificationsExplained: z.boolean(),
+  /** The server's time less the device's. */
+  clockOffset: z.number(),
+  /** Whether a push service delivers this device's notices. */
+  hasPush: z.boolean(),
+  /** Meetups of an identity that the server no longer knew. */
+  toRejoin: z.array(z.object({ name: z.string(), code: z.string() })),
+});
+export type PreferencesRecord = z.output<typeof preferencesRecord>;
+
+export const serverRecord = endpoints.getServerInfo.response;
+
+/** Kept in the keychain, so that a damaged store cannot lose it. */
+export const identityRecord = z.object({
+  profile: schema.profile,
+  secret: z.string(),
+  /** Null until the server has first been reached. */
+  profileId: schema.profileId.nullable(),
+  isProfileSent: z.boolean(),
+});
+export type IdentityRecord = z.output<typeof identityRecord>;
+
+/** Identities that the server has yet to erase. */
+export const erasuresRecord = z.array(
+  z.object({ profileId: schema.profileId, secret: z.string() }),
+);
