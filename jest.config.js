@@ -1,0 +1,40 @@
+// Jest runs what renders React Native or imports its modules. Vitest runs the rest.
+
+/** Libraries that ship ES modules, Flow or TypeScript, which Jest cannot load as they are. */
+const UNCOMPILED = [
+  '@?react-native',
+  '@react-navigation',
+  '@?expo',
+  '@maplibre',
+  'burnt',
+  'geolib',
+  'ky',
+  'lucide-react-native',
+  'standard-navigation',
+  'tinybase',
+  'uqr',
+  'uuid',
+];
+
+export default {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/tests', '<rootDir>/apps/app/src', '<rootDir>/packages'],
+  testMatch: ['<rootDir>/tests/acceptance/**/*.test.ts?(x)', '<rootDir>/tests/**/*.jest.ts?(x)'],
+  transform: {
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      {
+        presets: ['babel-preset-expo'],
+        plugins: ['@babel/plugin-transform-dynamic-import'],
+        caller: { name: 'metro', bundler: 'metro', platform: 'ios' },
+      },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
+  // Under React Native's export conditions `ws` resolves to a stub for browsers.
+  moduleNameMapper: { '^ws$': '<rootDir>/node_modules/ws/index.js' },
+  modulePaths: ['<rootDir>/apps/app/node_modules'],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/tests/support/jest-setup.ts'],
+  testTimeout: 120_000,
+};

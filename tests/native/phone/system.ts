@@ -1,0 +1,59 @@
+import { AppState, Linking } from 'react-native';
+import { nativeModule } from './native-module';
+
+const appStateListeners = new Set();
+const linkListeners = new Set();
+
+function listen(listeners, listener) {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
+}
+
+function enter(state) {
+  AppState.currentState = state;
+  for (const listener of [...appStateListeners]) listener(state);
+}
+
+const network = nativeModule('ExpoNetwork');
+
+/** The phone around the app: its screen, network, links, settings and what it showed. */
+export const system = {
+  timeZone: 'UTC',
+  launchLink: null,
+  clipboard: '',
+  toasts: [],
+  haptics: [],
+  sharedFiles: [],
+  lock: () => enter('background'),
+  unlock: () => enter('active'),
+  connect: (isConnected) => network.emit('onNetworkStateChanged', { isConnected }),
+  openLink(url) {
+    for (const listener of [...linkListeners]) listener({ url });
+  },
+};
+
+AppState.currentState = 'active';
+AppState.addEventListener = (event, listener) =>
+  listen(event === 'change' ? appStateListeners : new Set(), listener);
+Linking.addEventListener = (_, listener) => listen(linkListeners, listener);
+Linking.getInitialURL = async () => system.launchLink;
+
+nativeModule('ExpoLocalization', {
+  getLocales: () => [{ languageTag: 'en-GB' }],
+  getCalendars: () => [{ timeZone: system.timeZone, uses24hourClock: true, firstWeekday: 2 }],
+});
+nativeModule('ExpoClipboard', {
+  async setStringAsync(text) {
+    system.clipboard = text;
+    return true;
+  },
+});
+nativeModule('ExpoSharing', { shareAsync: async (uri) => void system.sharedFiles.push(uri) });
+nativeModule('Burnt', { toastAsync: ({ title }) => system.toasts.push(title) });
+nativeModule('ExpoApplication');
+nativeModule('ExponentConstants');
+
+const mockSystem = system;
+jest.mock('react-native-haptic-feedback', () => ({
+  trigger: (kind) => mockSystem.haptics.push(kind),
+}));
