@@ -104,12 +104,13 @@ function onResponse(listener: (response: AlertResponse) => void): Cancel {
     actionIdentifier,
     notification,
   }: Notifications.NotificationResponse): void => {
+    const id = schema.meetupId.safeParse(notification.request.content.data?.meetupId);
+    if (!id.success) return;
     // Otherwise the next listener would take the same tap, and set off again.
     Notifications.clearLastNotificationResponse();
     // Android leaves an alert in the shade after one of its actions.
     void Notifications.dismissNotificationAsync(notification.request.identifier);
-    const id = schema.meetupId.safeParse(notification.request.content.data?.meetupId);
-    if (id.success) listener({ meetupId: id.data, leaving: actionIdentifier === LEAVING });
+    listener({ meetupId: id.data, leaving: actionIdentifier === LEAVING });
   };
   const subscription = Notifications.addNotificationResponseReceivedListener(respond);
   const launchingTap = Notifications.getLastNotificationResponse();
