@@ -1,3 +1,12 @@
+export { readBundledPlaces } from './bundled-places';
+export { type LookUp, lookUp } from './look-up';
+export { findNearby, type Nearby } from './nearby';
 export type { PasteProblem } from './paste/pasted';
 export * from './place';
 export * from './place-kind';
+export * from './place-pack';
+export { houseNumbersIn, streetAddress } from './search/house-numbers';
+export { PlaceIndex } from './search/place-index';
+export { wordsOf } from './search/words';
+export * from './slices';
+export { isTwin } from './twins';

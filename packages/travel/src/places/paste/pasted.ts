@@ -1,4 +1,4 @@
-import type { Destination } from '@meetup-eta/core';
+import { type Destination, isSamePlace } from '@meetup-eta/core';
 
 /** Why text that points at a spot does not give one. */
 export type PasteProblem =
@@ -36,4 +36,13 @@ export function spotAt(lat: number, lon: number, name: string | null = null): Pa
 
 function toCentimetres(degrees: number): number {
   return Math.round(degrees * 1e7) / 1e7 || 0;
+}
+
+/** What a message means that points at a place several times. A spot outranks whatever else it has. */
+export function onlyOne(readings: Pasted[]): Pasted | null {
+  const spots = readings.filter((reading) => reading.kind === 'spot');
+  const [first] = spots;
+  if (!first) return readings[0] ?? null;
+  if (!spots.every(({ spot }) => isSamePlace(spot, first.spot))) return problem('severalPlaces');
+  return spots.find(({ name }) => name) ?? first;
 }

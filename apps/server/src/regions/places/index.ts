@@ -1,0 +1,43 @@
+import { createHash } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import type { Area, Region } from '@meetup-eta/core';
+import { writePlacePack } from '@meetup-eta/travel/places';
+import { planAreas } from './areas';
+import type { Extraction } from './extraction';
+import { spoolJsonPlaces } from './json-places';
+import { spoolOsmPlaces } from './osm-places';
+import { PlaceSpool } from './place-spool';
+import { mostCentral } from './spots';
+
+export { SourceError } from './source-error';
+
+export interface ExtractedPlaces {
+  areas: Area[];
+  /** Of the places. Null, with no areas, for an extract that has none. */
+  bounds: Region['bounds'] | null;
+}
+
+/** Turns a region's source into place packs. Throws `SourceError` if the file is at fault. */
+export async function extractPlaces(extraction: Extraction): Promise<ExtractedPlaces> {
+  const { source, outDir, regionName: region, onProgress } = extraction;
+  const fromOpenStreetMap = !/\.json$/i.test(source);
+  const spool = new PlaceSpool();
+  try {
+    await (fromOpenStreetMap ? spoolOsmPlaces : spoolJsonPlaces)(extraction, spool);
+    await mkdir(outDir, { recursive: true });
+    const areas: Area[] = [];
+    for (const { name, towns } of planAreas(spool.towns(), region)) {
+      const places = spool.placesIn(towns);
+      const pack = writePlacePack({ area: name, region, fromOpenStreetMap, places });
+      const id = createHash('sha256').update(pack).digest('hex').slice(0, 20);
+      await writeFile(join(outDir, id), pack);
+      const { lat, lon } = mostCentral(places);
+      areas.push({ id, name, region, lat, lon, placeCount: places.length, bytes: pack.length });
+    }
+    onProgress?.(1);
+    return { areas, bounds: spool.bounds };
+  } finally {
+    spool.close();
+  }
+}

@@ -1,0 +1,80 @@
+import type { Destination } from '@meetup-eta/core';
+import { houseNumbersIn } from '@meetup-eta/travel/places';
+import { openScratch } from './scratch';
+import { mostCentral } from './spots';
+
+/** A stretch of a street, or a door on it. */
+export interface StreetPart extends Destination {
+  name: string;
+  /** The key of the nearest town. */
+  near: string;
+  type?: string;
+  aliases?: readonly string[];
+  number?: string;
+  /** The town as the door's address gives it. */
+  city?: string;
+  postcode?: string;
+}
+
+export interface Street extends Destination {
+  name: string;
+  type: string;
+  aliases: string[];
+  city: string | undefined;
+  postcodes: string[];
+  houses: Map<string, Destination>;
+}
+
+/** Gathers the many ways and doors that share a name into one street for each town. */
+export class Streets {
+  readonly #database = openScratch('CREATE TABLE parts (name, near, part)');
+  readonly #insert = this.#database.prepare('INSERT INTO parts VALUES (?, ?, ?)');
+
+  add(part: StreetPart): void {
+    this.#insert.run(part.name, part.near, JSON.stringify(part));
+  }
+
+  *gathered(): Generator<Street> {
+    const groups = this.#database
+      .prepare<[], string>('SELECT json_group_array(json(part)) FROM parts GROUP BY name, near')
+      .pluck();
+    for (const group of groups.iterate()) yield* byCity(JSON.parse(group)).map(joined);
+  }
+
+  close(): void {
+    this.#database.close();
+  }
+}
+
+/** Neighbouring villages each have a High Street 1. Parts that name no town go with the majority. */
+function byCity(parts: StreetPart[]): StreetPart[][] {
+  const cities = distinct(parts.map((part) => part.city))
+    .map((city) => parts.filter((part) => part.city === city))
+    .sort((one, other) => other.length - one.length);
+  const [largest = [], ...others] = cities;
+  return [[...largest, ...parts.filter((part) => !part.city)], ...others];
+}
+
+function joined(parts: StreetPart[]): Street {
+  const stretches = parts.filter((part) => part.type);
+  const { name, lat, lon, type = 'road' } = mostCentral(stretches.length > 0 ? stretches : parts);
+  const houses = parts
+    .flatMap(({ number = '', lat, lon }) =>
+      houseNumbersIn(number).map((each): [string, Destination] => [each, { lat, lon }]),
+    )
+    .sort(([one], [other]) => Number.parseInt(one, 10) - Number.parseInt(other, 10));
+  return {
+    name,
+    lat,
+    lon,
+    type,
+    aliases: distinct(parts.flatMap((part) => part.aliases)),
+    city: parts[0]?.city,
+    postcodes: distinct(parts.map((part) => part.postcode)),
+    houses: new Map(houses),
+  };
+}
+
+function distinct(values: (string | undefined)[]): string[] {
+  return [...new Set(values)].filter((value): value is string => Boolean(value));
+}

@@ -1,0 +1,129 @@
+import { readCoordinates } from './coordinates';
+import { type Pasted, problem, spotAt } from './pasted';
+import { readPlusCode } from './plus-codes';
+
+const SHORT_LINK =
+  /^(?:maps\.app\.goo\.gl\/.|goo\.gl\/maps\/.|g\.co\/kgs\/.|share\.google\/.|maps\.apple(?:\.com)?\/p\/.|(?:osm|openstreetmap)\.org\/go\/.|(?:ul\.)?waze\.com\/ul\/h)/;
+const NUMBER = String.raw`[-+]?\d+(?:\.\d+)?`;
+const PAIR = new RegExp(`^ *(${NUMBER}) *, *(${NUMBER})(?:[,;].*)? *$`);
+
+/** Null where a link has no place. */
+type Reader = (url: URL) => Pasted | null;
+
+const READERS: [host: RegExp, read: Reader][] = [
+  [/(?:^|\.)google\.(?:com?\.)?[a-z]{2,3}$/, readGoogle],
+  [/^maps\.apple(?:\.com)?$/, readApple],
+  [/(?:^|\.)(?:openstreetmap|osm)\.[a-z]{2,3}$/, readOpenStreetMap],
+  [/(?:^|\.)waze\.com$/, readWaze],
+  [/^plus\.codes$/, (url) => readPlusCode(unescaped(url.pathname.slice(1)))],
+];
+
+export function readMapLink(url: URL): Pasted {
+  if (SHORT_LINK.test(url.hostname.replace(/^www\./, '') + url.pathname)) {
+    const shortLink = new URL(`https://${url.hostname}${url.pathname}${url.search}`);
+    return { kind: 'problem', problem: 'shortLink', shortLink };
+  }
+  const read = READERS.find(([host]) => host.test(url.hostname))?.[1];
+  return read?.(url) ?? problem('noPlaceInLink');
+}
+
+export function readGeoUri(uri: string): Pasted {
+  const [, path = '', query = ''] = /^geo:([^?]*)\??(.*)$/i.exec(uri) ?? [];
+  // Android writes 0,0 when the place is in the query.
+  const marker = /^0(?:\.0*)?,0(?:\.0*)?(?:[,;]|$)/.test(path) ? null : pair(unescaped(path));
+  return named(marker, target(new URLSearchParams(query).get('q'))) ?? problem('noPlaceInLink');
+}
+
+function readGoogle(url: URL): Pasted | null {
+  const get = parameterOf(url);
+  // A European's first visit stops at a consent page, which carries the link that was asked for.
+  const wrapped = parseUrl(get('continue') ?? '');
+  if (wrapped) return readMapLink(wrapped);
+  if (!/^maps\./.test(url.hostname) && !url.pathname.startsWith('/maps')) return null;
+
+  const [, , view, ...segments] = url.pathname.split('/').map((s) => unescaped(s, ' '));
+  const stops = segments.filter((segment) => !/^(?:@|data=|am=)/.test(segment));
+  const data = unescaped(url.pathname + url.search);
+  const centre = pair(new RegExp(`/@(${NUMBER},${NUMBER})`).exec(data)?.[1]);
+  // Earlier pairs are earlier searches, or earlier stops.
+  const last = (pattern: string): string[] | undefined =>
+    [...data.matchAll(new RegExp(pattern, 'g'))].at(-1)?.slice(1);
+
+  const asked = target(get('destination') ?? get('daddr')?.split(' to:').at(-1));
+  if (asked) return asked;
+  if (view === 'dir') {
+    // Never the first stop or the view: a route starts where its sender is.
+    const end = target(stops.slice(1).filter(Boolean).at(-1));
+    const pin = last(`!1d(${NUMBER})!2d(${NUMBER})`)?.reverse().join();
+    return end && named(pair(pin), end);
+  }
+  const pin = pair(last(`!3d(${NUMBER})!4d(${NUMBER})`)?.join());
+  const label = target(get('query') ?? get('q') ?? (view?.startsWith('@') ? null : stops[0]));
+  if (pin?.kind === 'spot') return named(pin, label?.kind === 'name' ? label : null);
+  if (view === 'place') return named(centre, label);
+  return label ?? centre ?? pair(get('ll') ?? get('center') ?? get('viewpoint'));
+}
+
+function readApple(url: URL): Pasted | null {
+  const get = parameterOf(url);
+  const label = target(get('name') ?? get('q') ?? get('query') ?? get('address'));
+  return (
+    target(get('destination') ?? get('daddr')) ?? named(pair(get('coordinate') ?? get('ll')), label)
+  );
+}
+
+function readOpenStreetMap(url: URL): Pasted | null {
+  const get = parameterOf(url);
+  if (url.pathname === '/directions') return target(get('route')?.split(';')[1] || get('to'));
+  const centre = /map=[\d.]+\/([^/]+)\/([^/&]+)/.exec(unescaped(url.hash))?.slice(1).join();
+  return (
+    pair(`${get('mlat')},${get('mlon')}`) ??
+    target(get('query')) ??
+    pair(centre ?? `${get('lat')},${get('lon')}`)
+  );
+}
+
+function readWaze(url: URL): Pasted | null {
+  const get = parameterOf(url);
+  return named(pair(get('ll') ?? get('to')?.replace(/^ll\./, '')), target(get('q')));
+}
+
+/** What a link asks for in so many words: coordinates with or without a label, a plus code or a name. */
+function target(text: string | null | undefined): Pasted | null {
+  const words = text?.replace(/^loc:/, '').trim();
+  if (!words || words.startsWith('place_id:')) return null;
+  const [, before, place = words, after] = /^(?:([^@]*)@)?([^(]*)(?:\((.*)\))?$/.exec(words) ?? [];
+  // A plus that was not escaped has become a space.
+  const spot = pair(place) ?? readCoordinates(place) ?? readPlusCode(place.replace(' ', '+'));
+  const found = spot ?? readPlusCode(words) ?? { kind: 'name', name: words };
+  return found.kind === 'spot' ? { ...found, name: (after ?? before)?.trim() || null } : found;
+}
+
+/** A marker with the label's name, unless the label is a place in its own right. */
+function named(marker: Pasted | null, label: Pasted | null): Pasted | null {
+  if (marker?.kind === 'spot' && label?.kind === 'name') return { ...marker, name: label.name };
+  return label?.kind === 'spot' ? label : (marker ?? label);
+}
+
+/** Links always use a decimal point, so here a comma can only part the two numbers. */
+function pair(text: string | null | undefined): Pasted | null {
+  const [, lat, lon] = PAIR.exec(text ?? '') ?? [];
+  return lat && lon ? spotAt(Number(lat), Number(lon)) : null;
+}
+
+function parameterOf(url: URL): (name: string) => string | null {
+  return (name) => url.searchParams.get(name) || null;
+}
+
+/** Unlike `decodeURIComponent`, this survives a link that was cut in the middle of an escape. */
+function unescaped(text: string, plus = '%2B'): string {
+  return new URLSearchParams(`_=${text.replace(/&/g, '%26').replace(/\+/g, plus)}`).get('_') ?? '';
+}
+
+export function parseUrl(text: string): URL | null {
+  try {
+    return new URL(text);
+  } catch {
+    return null;
+  }
+}

@@ -1,0 +1,21 @@
+import { getDistance } from 'geolib';
+import type { Place } from './place';
+import { kindOf, type PlaceKind } from './place-kind';
+
+/** How far apart two sources may put the same thing, in metres. */
+const SPREAD: Partial<Record<PlaceKind, number>> = {
+  town: 5000,
+  airport: 3000,
+  park: 500,
+  station: 300,
+  street: 300,
+};
+const USUAL_SPREAD = 100;
+
+/** One place listed twice: by two sources, as a point and an outline, or once for each platform. */
+export function isTwin(one: Place, other: Place): boolean {
+  if (one === other) return true;
+  if (one.name !== other.name) return false;
+  const kind = kindOf(one);
+  return kind === kindOf(other) && getDistance(one, other) <= (SPREAD[kind] ?? USUAL_SPREAD);
+}
