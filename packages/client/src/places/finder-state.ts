@@ -29,7 +29,7 @@ export interface SearchState {
   isPasted: boolean;
   /** Why pasted text gave no spot. */
   problem: PasteProblem | null;
-  /** Nothing but towns and loose matches was found: suggest pasting, and lead with `online`. */
+  /** Nothing but towns, airports and loose matches: suggest pasting, and lead with `online`. */
   noVenueMatches: boolean;
   /** "Search online". Null if the server has it switched off or there are no words to send. */
   online: OnlineSearch | null;

@@ -1,0 +1,68 @@
+import { systemClock } from '@meetup-eta/core';
+import { addressLine, isTwin, type Place, streetAddress } from '@meetup-eta/travel/places';
+import * as z from 'zod';
+import { PATIENCE, withDeadline } from '../network/deadline';
+import type { Network } from '../ports';
+
+/* The picker's two requests to third parties. Each follows a tap on a button that names the host. */
+
+const ANONYMOUS = { credentials: 'omit', referrerPolicy: 'no-referrer' } as const;
+const MAX_RESULTS = 10;
+
+const text = z.string().optional().catch(undefined);
+const feature = z.object({
+  geometry: z.object({
+    coordinates: z.tuple([z.number().min(-180).max(180), z.number().min(-90).max(90)]),
+  }),
+  properties: z.object({
+    name: text,
+    housenumber: text,
+    street: text,
+    city: text,
+    state: text,
+    country: text,
+    osm_key: text,
+    osm_value: text,
+  }),
+});
+const answer = z.object({ features: z.array(feature.nullable().catch(null)) });
+
+/** Sends the words and nothing else. Photon's `lat` and `lon` are never set. */
+export async function askPhoton(network: Network, base: string, words: string): Promise<Place[]> {
+  const api = base.replace(/(?:\/api)?\/?$/, '/api');
+  const ask = async (): Promise<unknown> => {
+    const query = `q=${encodeURIComponent(words)}&limit=${MAX_RESULTS}`;
+    const response = await network.fetch(`${api}?${query}`, ANONYMOUS);
+    if (!response.ok) throw new Error(`Photon answered ${response.status}.`);
+    return response.json();
+  };
+  const { features } = answer.parse(await withDeadline(systemClock, PATIENCE, ask()));
+  return features
+    .slice(0, MAX_RESULTS)
+    .flatMap((found) => (found && placeOf(found)) ?? [])
+    .filter((place, row, places) => places.findIndex((other) => isTwin(place, other)) === row);
+}
+
+function placeOf({ geometry, properties }: z.output<typeof feature>): Place | null {
+  const { street, housenumber, city, state, country, osm_key, osm_value } = properties;
+  const door = street && housenumber ? streetAddress(street, housenumber) : street;
+  const name = properties.name || door;
+  if (!name) return null;
+  const [lon, lat] = geometry.coordinates;
+  const address = addressLine(...[door, city ?? state, country].filter((part) => part !== name));
+  return { name, address, lat, lon, category: osm_key ?? '', type: osm_value ?? '' };
+}
+
+/** A browser may not see where another site redirects to. */
+export function canOpenShortLinks(network: Network): boolean {
+  return !network.keepsCookies;
+}
+
+/** Where a short link leads. The redirect is not followed, so only the link's own host hears of it. */
+export async function expandShortLink(network: Network, link: URL): Promise<string> {
+  const request = network.fetch(link.href, { ...ANONYMOUS, redirect: 'manual' });
+  const response = await withDeadline(systemClock, PATIENCE, request);
+  const target = response.headers.get('Location');
+  if (!target) throw new Error('The link leads nowhere.');
+  return new URL(target, link).href;
+}

@@ -1,0 +1,110 @@
+import type { ServerInfo } from '@meetup-eta/core';
+import type { NearbyKind } from '@meetup-eta/travel/places';
+import type { Client } from '../client';
+import { Emitter } from '../runtime/emitter';
+import { report } from '../runtime/report';
+import type { Credit, FinderState, SearchState } from './finder-state';
+import { NearbyList } from './nearby-list';
+import { PlaceLibrary } from './place-library';
+import { TextSearch } from './text-search';
+
+const finders = new WeakMap<Client, PlaceFinder>();
+
+/** A client's one finder, which keeps its indexes from one visit to the picker to the next. */
+export function placeFinderOf(client: Client): PlaceFinder {
+  const finder = finders.get(client) ?? new PlaceFinder(client);
+  finders.set(client, finder);
+  return finder;
+}
+
+/** The destination picker without a screen. No method rejects: failures show in `state`. */
+export class PlaceFinder {
+  readonly #changes = new Emitter();
+  readonly #library: PlaceLibrary;
+  readonly #search: TextSearch;
+  readonly #nearby: NearbyList;
+  #state: FinderState | null = null;
+
+  readonly subscribe = this.#changes.subscribe;
+
+  constructor(private readonly client: Client) {
+    const changed = (): void => {
+      this.#state = null;
+      this.#changes.emit();
+    };
+    this.#library = new PlaceLibrary(client, () => {
+      this.#search.lookAgain();
+      void this.#nearby.lookAgain();
+      changed();
+    });
+    this.#search = new TextSearch(client, this.#library, changed);
+    this.#nearby = new NearbyList(client, this.#library, changed);
+
+    let info: ServerInfo | null = client.server.info;
+    client.subscribe(() => {
+      if (info?.photonUrl === client.server.info?.photonUrl) return;
+      info = client.server.info;
+      changed();
+    });
+  }
+
+  /** The same object until something changes. */
+  get state(): FinderState {
+    if (this.#state) return this.#state;
+    const search = this.#search.state;
+    this.#state = {
+      bundled: this.#library.bundled,
+      search,
+      nearby: this.#nearby.state,
+      areas: this.#library.areas.state,
+      credits: this.#credits(search),
+    };
+    return this.#state;
+  }
+
+  /** Starts a visit to the picker. Resolves once all that it will load unasked has loaded. */
+  open(): Promise<void> {
+    this.#search.setQuery('');
+    this.#nearby.reset();
+    return this.#library.load();
+  }
+
+  setQuery(text: string): void {
+    this.#search.setQuery(text);
+  }
+
+  /** Sends the typed words to `search.online.host`. Only a tap may call this. */
+  searchOnline(): Promise<void> {
+    return this.#search.searchOnline();
+  }
+
+  /** Contacts `search.shortLink.host`. Only a tap may call this. */
+  openShortLink(): Promise<void> {
+    return this.#search.openShortLink();
+  }
+
+  /** Never prompts: after asking for permission, call it again. */
+  showNearby(kind: NearbyKind | null): Promise<void> {
+    return this.#nearby.show(kind);
+  }
+
+  downloadArea(id: string): Promise<void> {
+    return this.#library.areas.download(id);
+  }
+
+  removeArea(id: string): Promise<void> {
+    return this.#library.areas.remove(id).catch(report);
+  }
+
+  #credits({ online }: SearchState): Credit[] {
+    const regions = this.client.server.info?.regions ?? [];
+    const isMadeUp = (name: string): boolean => regions.some((r) => r.name === name && r.madeUp);
+    const showsOpenStreetMap =
+      Boolean(online?.results.length) ||
+      this.#library.areas.saved.some((area) => area.fromOpenStreetMap && !isMadeUp(area.region));
+    return [
+      ...(showsOpenStreetMap ? (['openstreetmap'] as const) : []),
+      ...(this.#library.bundled === 'ready' ? (['geonames', 'ourairports'] as const) : []),
+    ];
+  }
+}

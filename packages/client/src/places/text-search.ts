@@ -1,0 +1,141 @@
+import { type Cancel, systemClock } from '@meetup-eta/core';
+import { kindOf, type LookUp, lookUp } from '@meetup-eta/travel/places';
+import type { Client } from '../client';
+import type { OnlineSearch, SearchState, ShortLink, Suggestion } from './finder-state';
+import { askPhoton, canOpenShortLinks, expandShortLink } from './outside';
+import type { PlaceLibrary } from './place-library';
+import { suggestionOf } from './suggestion';
+
+const TYPING_PAUSE_MS = 120;
+/** Anything longer is a pasted message, and not meant for a third party. */
+const MAX_ONLINE_LENGTH = 200;
+/** The bundled places match most words, and few people meet at them. */
+const NOT_VENUES = new Set(['town', 'airport']);
+
+/** One query's answer. A late reply from outside lands on its own answer, not on the next. */
+interface Answer {
+  found: LookUp | null;
+  results: Suggestion[];
+  online: Omit<OnlineSearch, 'host'>;
+  opening: ShortLink['status'];
+}
+
+function blankAnswer(): Answer {
+  const online: Answer['online'] = { status: 'offered', results: [] };
+  return { found: null, results: [], online, opening: 'offered' };
+}
+
+/** The search field and all that is listed under it. */
+export class TextSearch {
+  #query = '';
+  #answer = blankAnswer();
+  #stopWaiting: Cancel | null = null;
+
+  constructor(
+    private readonly client: Pick<Client, 'ports' | 'server'>,
+    private readonly library: PlaceLibrary,
+    private readonly onChange: () => void,
+  ) {}
+
+  get state(): SearchState {
+    const { found, results, online, opening } = this.#answer;
+    const isPending = this.#stopWaiting !== null || this.#awaitsLibrary();
+    const photon = this.#photonRequest();
+    const link = this.#shortLink();
+    return {
+      query: this.#query,
+      status: isPending ? 'searching' : found ? 'done' : 'idle',
+      results,
+      isPasted: found?.kind === 'spot',
+      problem: found?.kind === 'problem' && !this.#awaitsLibrary() ? found.problem : null,
+      noVenueMatches:
+        found?.kind === 'matches' &&
+        !this.#awaitsLibrary() &&
+        found.matches.every(({ place, isLoose }) => isLoose || NOT_VENUES.has(kindOf(place))),
+      online: photon && { host: new URL(photon.base).host, ...online },
+      shortLink: link && { host: link.host, status: opening },
+    };
+  }
+
+  setQuery(query: string): void {
+    this.#query = query;
+    this.#stopWaiting?.();
+    if (query.trim()) {
+      this.#stopWaiting = systemClock.after(TYPING_PAUSE_MS, () => this.#answerQuery());
+      this.onChange();
+    } else {
+      this.#answerQuery();
+    }
+  }
+
+  /** For when there are other places to search. What came from outside stays. */
+  lookAgain(): void {
+    if (this.#stopWaiting || !this.#query.trim()) return;
+    const found = lookUp(this.library.indexes, this.#query);
+    this.#answer.found = found;
+    if (found.kind === 'spot') this.#answer.results = [suggestionOf(found.place, 0)];
+    else if (found.kind === 'problem') this.#answer.results = [];
+    else this.#answer.results = found.matches.map(({ place }, row) => suggestionOf(place, row));
+  }
+
+  async searchOnline(): Promise<void> {
+    if (this.#stopWaiting) this.#answerQuery();
+    const answer = this.#answer;
+    const request = this.#photonRequest();
+    if (!request || answer.online.status === 'searching') return;
+    answer.online = { status: 'searching', results: [] };
+    this.onChange();
+    try {
+      const places = await askPhoton(this.client.ports.network, request.base, request.words);
+      answer.online = { status: 'done', results: places.map(suggestionOf) };
+    } catch {
+      answer.online = { status: 'failed', results: [] };
+    }
+    this.onChange();
+  }
+
+  /** Puts the long link in the short one's place. */
+  async openShortLink(): Promise<void> {
+    const answer = this.#answer;
+    const link = this.#shortLink();
+    if (!link || answer.opening === 'opening') return;
+    answer.opening = 'opening';
+    this.onChange();
+    const target = await expandShortLink(this.client.ports.network, link).catch(() => null);
+    if (target && answer === this.#answer && !this.#stopWaiting) {
+      this.#query = target;
+      this.#answerQuery();
+    } else {
+      answer.opening = 'failed';
+      this.onChange();
+    }
+  }
+
+  #answerQuery(): void {
+    this.#stopWaiting?.();
+    this.#stopWaiting = null;
+    this.#answer = blankAnswer();
+    this.lookAgain();
+    this.onChange();
+  }
+
+  #awaitsLibrary(): boolean {
+    const { found } = this.#answer;
+    const needsPlaces =
+      found?.kind === 'matches' || (found?.kind === 'problem' && found.problem === 'needsTown');
+    return needsPlaces && this.library.isLoading;
+  }
+
+  #photonRequest(): { base: string; words: string } | null {
+    const { found } = this.#answer;
+    const base = this.client.server.info?.photonUrl;
+    const words = found?.kind === 'matches' ? found.words : '';
+    return base && words && words.length <= MAX_ONLINE_LENGTH ? { base, words } : null;
+  }
+
+  #shortLink(): URL | null {
+    const { found } = this.#answer;
+    const canOpen = canOpenShortLinks(this.client.ports.network);
+    return (canOpen && found?.kind === 'problem' && found.shortLink) || null;
+  }
+}
