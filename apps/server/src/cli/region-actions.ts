@@ -1,0 +1,97 @@
+import { readFile } from 'node:fs/promises';
+import * as z from 'zod';
+import { createLog } from '../log';
+import { openRegions } from '../regions';
+import { Catalogue, type StoredRegion } from '../regions/catalogue';
+import { addRegion, removeRegion } from '../regions/import/add-region';
+import type { ChangeOptions } from '../regions/import/change-options';
+import { findSource } from '../regions/import/source';
+import { SourceError } from '../regions/places';
+import { readTrips } from '../regions/trips/read-trips';
+import { timeTrips } from '../regions/trips/time-trips';
+import { findGraphBuilder } from '../regions/valhalla/embedded';
+import { readEnvironment, readSettings } from '../settings';
+import { SetupError } from '../setup-error';
+import { ProgressBars } from './region-progress';
+
+const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'] as const;
+const importSettings = z.object({
+  GEOFABRIK_URL: z.url({ protocol: /^https?$/, error: 'must be a web address' }).optional(),
+});
+
+export async function add(typed: string, name?: string): Promise<void> {
+  const { GEOFABRIK_URL } = readEnvironment(importSettings, process.env);
+  const source = await findSource(typed, GEOFABRIK_URL).catch(explain);
+  const region = await change((options) => addRegion({ ...options, source, name }));
+  console.log(`Added ${describe(region)}`);
+  if (region.hasRoads && !readSettings(process.env).VALHALLA_URL && !findGraphBuilder()) {
+    console.error(
+      'Valhalla is not installed for this platform, so travel times stay approximate. Set VALHALLA_URL to use a Valhalla server.',
+    );
+  }
+}
+
+export async function remove(name: string): Promise<void> {
+  await change((options) => removeRegion(name, options));
+  console.log(`Removed ${name}.`);
+}
+
+export function list(): void {
+  const { regions } = new Catalogue(readSettings(process.env).DATA_DIR).read();
+  if (regions.length === 0) console.error('No regions yet. Add one with "meetup-eta region add".');
+  for (const region of regions) console.log(describe(region));
+}
+
+export async function times(file: string): Promise<void> {
+  const trips = readTrips(await readFile(file).catch(explain));
+  const { DATA_DIR: dataDir, VALHALLA_URL: valhallaUrl } = readSettings(process.env);
+  const regions = openRegions({ dataDir, valhallaUrl, log: createLog('silent') });
+  const travels = await timeTrips(trips, regions)
+    .catch((error: Error) => Promise.reject(new SetupError(error.message)))
+    .finally(() => regions.close());
+  process.stdout.write(travels.map(({ seconds }) => `${seconds}\n`).join(''));
+  const rough = travels.filter(({ approximate }) => approximate).length;
+  if (rough > 0)
+    console.error(`${rough} of ${travels.length} trips are timed by the straight line.`);
+}
+
+function describe({ name, hasRoads, madeUp, areas, bounds }: StoredRegion): string {
+  const places = areas.reduce((sum, area) => sum + area.placeCount, 0);
+  const [west, south, east, north] = bounds.map((degrees) => degrees.toFixed(2));
+  const parts = [
+    hasRoads ? 'roads and map' : 'no roads',
+    `${count(places, 'place')} in ${count(areas.length, 'area')}`,
+    `from ${south},${west} to ${north},${east}`,
+  ];
+  return `${name}${madeUp ? ' (made up)' : ''}: ${parts.join('; ')}`;
+}
+
+function count(number: number, noun: string): string {
+  return `${number.toLocaleString('en')} ${noun}${number === 1 ? '' : 's'}`;
+}
+
+/** Shows progress, and turns Ctrl-C into an orderly stop. A second one ends the process at once. */
+async function change<T>(run: (options: ChangeOptions) => Promise<T>): Promise<T> {
+  const { DATA_DIR: dataDir, VALHALLA_URL: valhallaUrl } = readSettings(process.env);
+  const bars = new ProgressBars();
+  const interruption = new AbortController();
+  const { signal } = interruption;
+  const interrupt = (): void => interruption.abort();
+  for (const name of SIGNALS) process.once(name, interrupt);
+  try {
+    return await run({ dataDir, valhallaUrl, signal, onProgress: bars.show });
+  } catch (error) {
+    if (signal.aborted) throw new SetupError('Interrupted. The regions are as they were.');
+    return explain(error);
+  } finally {
+    bars.stop();
+    for (const name of SIGNALS) process.off(name, interrupt);
+  }
+}
+
+/** A bad file, a full disk or a missing permission needs its one line and no stack trace. */
+function explain(error: unknown): never {
+  const { code, syscall, message } = error as NodeJS.ErrnoException;
+  const isPlain = error instanceof SourceError || syscall || code?.startsWith?.('SQLITE_');
+  throw isPlain ? new SetupError(message, { cause: error }) : error;
+}

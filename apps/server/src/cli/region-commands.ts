@@ -1,0 +1,34 @@
+import type { Command } from 'commander';
+
+/** Each command loads its code when it runs, so that `serve` does not carry the importer. */
+const actions = (): Promise<typeof import('./region-actions')> => import('./region-actions');
+
+export function addRegionCommands(program: Command): void {
+  const region = program
+    .command('region')
+    .description('Manage the roads, maps and places that this server offers.');
+
+  region
+    .command('add')
+    .description('Import a region, or update it. A running server picks it up.')
+    .argument('<source>', 'an .osm.pbf or places .json, by path or URL, or a Geofabrik name')
+    .option('--name <name>', "the region's name (default: the source's)")
+    .action(async (source: string, { name }) => (await actions()).add(source, name));
+
+  region
+    .command('list')
+    .description('Show the imported regions.')
+    .action(async () => (await actions()).list());
+
+  region
+    .command('remove')
+    .description('Delete a region.')
+    .argument('<name>', 'as "region list" shows it')
+    .action(async (name: string) => (await actions()).remove(name));
+
+  region
+    .command('times')
+    .description('Print the seconds that a phone would compute for each trip, one a line.')
+    .argument('<trips.csv>', 'rows of mode,from_lat,from_lon,to_lat,to_lon')
+    .action(async (file: string) => (await actions()).times(file));
+}

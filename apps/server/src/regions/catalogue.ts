@@ -1,0 +1,65 @@
+import { readFileSync, renameSync, statSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { Area, Region } from '@meetup-eta/core';
+import type { Bounds } from './bounds';
+
+export interface StoredRegion extends Region {
+  folder: string;
+  areas: Area[];
+}
+
+/** One routing graph, built from all the regions that touch, so that trips cross their borders. */
+export interface Network {
+  folder: string;
+  bounds: Bounds;
+}
+
+export interface Contents {
+  regions: StoredRegion[];
+  networks: Network[];
+}
+
+/** What a region's folder holds. */
+export const REGION_PARTS = {
+  extract: 'extract.osm.pbf',
+  map: 'map.db',
+  places: 'places',
+} as const;
+
+const EMPTY: Contents = { regions: [], networks: [] };
+
+/**
+ * The list of what is in `DATA_DIR/regions`. A folder counts only once this names it and never
+ * changes afterwards, so replacing this one file is the whole of a commit.
+ */
+export class Catalogue {
+  readonly dir: string;
+  private readonly file: string;
+  private known = { stamp: '', contents: EMPTY };
+
+  constructor(dataDir: string) {
+    this.dir = join(dataDir, 'regions');
+    this.file = join(this.dir, 'catalogue.json');
+  }
+
+  /** Always current, and the same object until another process changes the file. */
+  read(): Contents {
+    const stats = statSync(this.file, { throwIfNoEntry: false });
+    if (!stats) return EMPTY;
+    const stamp = `${stats.ino} ${stats.mtimeMs} ${stats.size}`;
+    if (stamp !== this.known.stamp) {
+      this.known = { stamp, contents: JSON.parse(readFileSync(this.file, 'utf8')) };
+    }
+    return this.known.contents;
+  }
+
+  write(contents: Contents): void {
+    const draft = `${this.file}.draft`;
+    writeFileSync(draft, JSON.stringify(contents), { flush: true });
+    renameSync(draft, this.file);
+  }
+
+  pathOf(entry: { folder: string }, ...parts: string[]): string {
+    return join(this.dir, entry.folder, ...parts);
+  }
+}

@@ -1,0 +1,91 @@
+import { randomBytes } from 'node:crypto';
+import { constants, copyFile, mkdir } from 'node:fs/promises';
+import { basename, join } from 'node:path';
+import { SetupError } from '../../setup-error';
+import { touch } from '../bounds';
+import { REGION_PARTS, type StoredRegion } from '../catalogue';
+import { MapBuilder } from '../map/map-builder';
+import { extractPlaces } from '../places';
+import { type ChangeOptions, tracker } from './change-options';
+import { changeRegions } from './change-regions';
+import { fetchSource, type Source } from './source';
+
+export interface AddOptions extends ChangeOptions {
+  source: Source;
+  /** By default the source's. */
+  name?: string;
+  madeUp?: boolean;
+}
+
+/** Imports a region. One of the same name gives way to it, if this is a newer copy of that. */
+export async function addRegion(options: AddOptions): Promise<StoredRegion> {
+  const name = (options.name ?? options.source.name).trim();
+  if (!name) throw new SetupError('The region needs a name. Give it one with --name.');
+  const folder = `region-${randomBytes(8).toString('hex')}`;
+
+  const regions = await changeRegions(options, async (catalogue) => {
+    const downloads = catalogue.pathOf({ folder: `${folder}.download` });
+    await mkdir(downloads);
+    const file = await fetchSource(options.source, downloads, options);
+    const contents = await readInto(catalogue.pathOf({ folder }), file, name, options);
+    const region = { name, folder, madeUp: options.madeUp ?? false, ...contents };
+
+    const known = catalogue.read().regions;
+    const namesake = known.find((other) => isNamed(other, name));
+    if (namesake && !isNewerCopy(region, namesake)) {
+      throw new SetupError(
+        `Another region is already called "${namesake.name}". Name this one with --name, or remove that one first.`,
+      );
+    }
+    return [...known.filter((other) => other !== namesake), region];
+  });
+  return regions.at(-1) as StoredRegion;
+}
+
+export async function removeRegion(name: string, options: ChangeOptions): Promise<void> {
+  await changeRegions(options, async (catalogue) => {
+    const known = catalogue.read().regions;
+    const kept = known.filter((region) => !isNamed(region, name));
+    if (kept.length < known.length) return kept;
+    const names = known.map((region) => region.name).join(', ');
+    throw new SetupError(
+      `No region is called "${name}". ${names ? `There are: ${names}.` : 'There are none.'}`,
+    );
+  });
+}
+
+/** Fills a region's folder from an extract or a places file. */
+async function readInto(
+  dir: string,
+  source: string,
+  regionName: string,
+  options: ChangeOptions,
+): Promise<Pick<StoredRegion, 'areas' | 'bounds' | 'hasRoads'>> {
+  await mkdir(dir);
+  const map = new MapBuilder(join(dir, REGION_PARTS.map));
+  try {
+    const outDir = join(dir, REGION_PARTS.places);
+    const onProgress = tracker(options, 'Places');
+    const places = await extractPlaces({ source, outDir, regionName, onProgress, shapes: map });
+    const bounds = map.roadBounds ?? places.bounds;
+    if (!bounds) throw new SetupError(`${basename(source)} holds neither roads nor places.`);
+    const hasRoads = map.roadBounds !== null;
+    if (hasRoads) {
+      await map.cutTiles(tracker(options, 'Map'));
+      // Kept, to be joined with a neighbour that is added later.
+      await copyFile(source, join(dir, REGION_PARTS.extract), constants.COPYFILE_FICLONE);
+    }
+    return { areas: places.areas, bounds, hasRoads };
+  } finally {
+    map.close();
+  }
+}
+
+function isNamed(region: StoredRegion, name: string): boolean {
+  return region.name.localeCompare(name.trim(), 'en', { sensitivity: 'accent' }) === 0;
+}
+
+/** Exports are often all called "map", and one town must not silently replace another. */
+function isNewerCopy(region: StoredRegion, old: StoredRegion): boolean {
+  return region.hasRoads === old.hasRoads && touch(region.bounds, old.bounds);
+}

@@ -1,0 +1,57 @@
+import { mkdir, readdir, rm } from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+import Database from 'better-sqlite3';
+import { SetupError } from '../../setup-error';
+import { Catalogue, type StoredRegion } from '../catalogue';
+import type { ChangeOptions } from './change-options';
+import { buildNetworks } from './networks';
+
+const LOCK_FILE = 'lock';
+
+/**
+ * Changes the set of regions wholly or not at all. `edit` writes new folders only and returns the
+ * regions as they should be. Whatever the catalogue does not name afterwards is removed.
+ */
+export async function changeRegions(
+  options: ChangeOptions,
+  edit: (catalogue: Catalogue) => Promise<StoredRegion[]>,
+): Promise<StoredRegion[]> {
+  const catalogue = new Catalogue(resolve(options.dataDir));
+  await mkdir(catalogue.dir, { recursive: true });
+  const lock = takeLock(join(catalogue.dir, LOCK_FILE));
+  try {
+    // An import that was killed outright could not tidy up.
+    await sweep(catalogue);
+    const regions = await edit(catalogue);
+    const networks = await buildNetworks(catalogue, regions, options);
+    options.signal?.throwIfAborted();
+    catalogue.write({ regions, networks });
+    return regions;
+  } finally {
+    await sweep(catalogue).finally(() => lock.close());
+  }
+}
+
+/** Node has no file locks. SQLite's are the system's, so they end with the process however it ends. */
+function takeLock(file: string): Database.Database {
+  const lock = new Database(file, { timeout: 0 });
+  try {
+    return lock.exec('PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE');
+  } catch (error) {
+    lock.close();
+    if ((error as { code?: string }).code !== 'SQLITE_BUSY') throw error;
+    throw new SetupError('Another command is changing the regions. Try again when it has ended.');
+  }
+}
+
+async function sweep(catalogue: Catalogue): Promise<void> {
+  const { regions, networks } = catalogue.read();
+  const kept = [...regions, ...networks].map(({ folder }) => folder);
+  for (const entry of await readdir(catalogue.dir)) {
+    // People keep their downloads in this folder too.
+    const isOurs = /^(region|roads)-[0-9a-f]{16}\b/.test(entry);
+    if (isOurs && !kept.includes(entry)) {
+      await rm(join(catalogue.dir, entry), { recursive: true, force: true });
+    }
+  }
+}

@@ -1,0 +1,65 @@
+import { createWriteStream, statSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { unescape as decodeEscapes } from 'node:querystring';
+import { pipeline } from 'node:stream/promises';
+import { SetupError } from '../../setup-error';
+import { type ChangeOptions, tracker } from './change-options';
+import { findAtGeofabrik } from './geofabrik';
+import { request } from './request';
+
+export interface Source {
+  name: string;
+  /** A path or a web address. */
+  location: string | URL;
+}
+
+const ENDINGS = /(-latest|-\d{6})?(\.osm)?\.(pbf|json)$/i;
+
+/** Works out whether someone typed a web address, a path or the name of a Geofabrik extract. */
+export async function findSource(typed: string, geofabrikUrl?: string): Promise<Source> {
+  if (/^https?:\/\//i.test(typed)) {
+    if (!URL.canParse(typed)) throw new SetupError(`${typed} is not a valid web address.`);
+    const url = new URL(typed);
+    return { name: fileNameOf(url).replace(ENDINGS, ''), location: url };
+  }
+  const stats = statSync(typed, { throwIfNoEntry: false });
+  if (stats?.isFile()) return { name: basename(typed).replace(ENDINGS, ''), location: typed };
+  if (/^[./~]|\\|\.\w+$/.test(typed)) {
+    throw new SetupError(stats ? `${typed} is not a file.` : `There is no file ${typed}.`);
+  }
+  return findAtGeofabrik(typed, geofabrikUrl);
+}
+
+function fileNameOf(url: URL): string {
+  return basename(decodeEscapes(url.pathname)).replace(/^\.+/, '') || url.hostname;
+}
+
+/** The source as a file: itself, or a download in `dir`. */
+export async function fetchSource(
+  { location }: Source,
+  dir: string,
+  options: ChangeOptions,
+): Promise<string> {
+  if (typeof location === 'string') return location;
+
+  const target = join(dir, fileNameOf(location));
+  const response = await request(location, options.signal);
+  const total = Number(response.headers.get('content-length')) || Number.POSITIVE_INFINITY;
+  const onProgress = tracker(options, 'Download');
+  async function* counted(): AsyncGenerator<Uint8Array> {
+    let received = 0;
+    try {
+      for await (const chunk of response.body as unknown as AsyncIterable<Uint8Array>) {
+        received += chunk.length;
+        onProgress(Math.min(1, received / total));
+        yield chunk;
+      }
+    } catch (cause) {
+      options.signal?.throwIfAborted();
+      throw new SetupError(`The download from ${response.url} broke off. Try again.`, { cause });
+    }
+  }
+  await pipeline(counted, createWriteStream(target));
+  onProgress(1);
+  return target;
+}

@@ -1,0 +1,62 @@
+import { gunzipSync, gzipSync } from 'node:zlib';
+import { VectorTile, type VectorTileFeature } from '@mapbox/vector-tile';
+import { fromVectorTileJs } from '@maplibre/vt-pbf';
+import Database from 'better-sqlite3';
+import { PbfReader } from 'pbf';
+import { TILE_EXTENT } from './map-layers';
+
+/** Keeps this many joined tiles, since joining one costs milliseconds of the request thread. */
+const JOINED_TILES = 200;
+
+type Lookup = Database.Statement<[number, number, number], Buffer>;
+
+/** Reads the tiles that were cut at import. */
+export class MapReader {
+  private readonly lookups = new Map<string, Lookup>();
+  private readonly joined = new Map<string, Uint8Array>();
+
+  /** Where several regions reach into a tile, it shows them all. */
+  tile(files: string[], z: number, x: number, y: number): Uint8Array | null {
+    this.keepOpen(files);
+    const key = `${z}/${x}/${y}`;
+    const known = this.joined.get(key);
+    if (known) return known;
+    const tiles = [...this.lookups.values()].flatMap((lookup) => lookup.get(z, x, y) ?? []);
+    if (tiles.length <= 1) return tiles[0] ?? null;
+    if (this.joined.size >= JOINED_TILES) this.joined.clear();
+    const tile = joinTiles(tiles);
+    this.joined.set(key, tile);
+    return tile;
+  }
+
+  close(): void {
+    for (const lookup of this.lookups.values()) lookup.database.close();
+    this.lookups.clear();
+    this.joined.clear();
+  }
+
+  private keepOpen(files: string[]): void {
+    if (files.length === this.lookups.size && files.every((file) => this.lookups.has(file))) return;
+    this.close();
+    for (const file of files) {
+      const map = new Database(file, { readonly: true });
+      const lookup: Lookup = map.prepare('SELECT tile FROM tiles WHERE z = ? AND x = ? AND y = ?');
+      this.lookups.set(file, lookup.pluck());
+    }
+  }
+}
+
+function joinTiles(tiles: Buffer[]): Uint8Array {
+  const featuresByLayer = new Map<string, VectorTileFeature[]>();
+  for (const tile of tiles) {
+    for (const layer of Object.values(new VectorTile(new PbfReader(gunzipSync(tile))).layers)) {
+      const features = Array.from({ length: layer.length }, (_, index) => layer.feature(index));
+      featuresByLayer.set(layer.name, features.concat(featuresByLayer.get(layer.name) ?? []));
+    }
+  }
+  const layers = [...featuresByLayer].map(([name, features]) => {
+    const feature = (index: number): VectorTileFeature | undefined => features[index];
+    return [name, { name, version: 2, extent: TILE_EXTENT, length: features.length, feature }];
+  });
+  return gzipSync(fromVectorTileJs({ layers: Object.fromEntries(layers) }));
+}

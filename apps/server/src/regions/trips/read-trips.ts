@@ -1,0 +1,92 @@
+import type { Destination } from '@meetup-eta/core';
+import { ROUTED_MODES, type RoutedMode } from '@meetup-eta/travel';
+import { parse } from 'csv-parse/sync';
+import { SetupError } from '../../setup-error';
+
+export interface TripRow {
+  mode: RoutedMode;
+  from: { lat: number; lon: number };
+  to: Destination;
+  /** What a `seconds` column, if there is one, says the trip takes. */
+  seconds: number | null;
+}
+
+const COLUMNS = ['mode', 'from_lat', 'from_lon', 'to_lat', 'to_lon'];
+const DELIMITERS = [',', ';', '\t', '|'];
+
+interface Row {
+  record: string[];
+  info: { lines: number };
+}
+
+/** Reads a table of trips, with or without its header. */
+export function readTrips(file: Buffer): TripRow[] {
+  for (const delimiter of DELIMITERS) {
+    const rows = rowsOf(file, delimiter);
+    const at = rows.findIndex(({ record }) =>
+      COLUMNS.every((name) => namesIn(record).includes(name)),
+    );
+    const header = rows[at]?.record;
+    if (header) {
+      const body = rows.slice(at + 1).filter(({ record }) => `${record}` !== `${header}`);
+      return body.map((row) => readRow(row, namesIn(header), header.length));
+    }
+    const [first = ''] = rows[0]?.record ?? [];
+    if (modeOf(first)) return rows.map((row) => readRow(row, COLUMNS, rows[0]?.record.length ?? 0));
+  }
+  throw new SetupError(`The file has no header row with the columns ${COLUMNS.join(', ')}.`);
+}
+
+/** Lenient, since under a delimiter that is not the file's, its quotes are out of place. */
+function rowsOf(file: Buffer, delimiter: string): Row[] {
+  const options = { bom: true, info: true, relax_quotes: true, relax_column_count: true };
+  try {
+    const rows = parse(file, { ...options, delimiter, record_delimiter: ['\r\n', '\n', '\r'] });
+    return (rows as unknown as Row[]).filter(({ record }) => record.some((cell) => cell.trim()));
+  } catch (cause) {
+    throw new SetupError(`The file is not a CSV table: ${(cause as Error).message}`, { cause });
+  }
+}
+
+function namesIn(header: string[]): string[] {
+  return header.map((name) =>
+    name
+      .trim()
+      .toLowerCase()
+      .replace(/[\s-]+/g, '_'),
+  );
+}
+
+function modeOf(text: string): RoutedMode | undefined {
+  return ROUTED_MODES.find((mode) => mode === text.trim().toLowerCase());
+}
+
+function readRow({ record, info }: Row, names: string[], width: number): TripRow {
+  const refuse = (problem: string): never => {
+    throw new SetupError(`Line ${info.lines}: ${problem}.`);
+  };
+  const cell = (name: string): string => record[names.indexOf(name)]?.trim() ?? '';
+  const degrees = (name: string, limit: number): number => {
+    const value = numberOf(cell(name));
+    if (value !== null && Math.abs(value) <= limit) return value;
+    return refuse(`${name} is "${cell(name)}", not a number from -${limit} to ${limit}`);
+  };
+
+  // Unquoted decimal commas would shift every value into the wrong column.
+  if (record.slice(width).some((extra) => extra.trim())) {
+    refuse(`it has ${record.length} values where ${width} are expected`);
+  }
+  const mode = modeOf(cell('mode'));
+  return {
+    mode: mode ?? refuse(`the mode is "${cell('mode')}", not one of ${ROUTED_MODES.join(', ')}`),
+    from: { lat: degrees('from_lat', 90), lon: degrees('from_lon', 180) },
+    to: { lat: degrees('to_lat', 90), lon: degrees('to_lon', 180) },
+    seconds: numberOf(cell('seconds')),
+  };
+}
+
+/** No coordinate reaches a thousand, so a comma in one is a decimal comma. */
+function numberOf(text: string): number | null {
+  const plain = text.replace(',', '.').replace('−', '-');
+  return /^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(plain) ? Number(plain) : null;
+}

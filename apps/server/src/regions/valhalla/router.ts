@@ -1,0 +1,71 @@
+import type { Destination } from '@meetup-eta/core';
+import type { RoutedMode } from '@meetup-eta/travel';
+import { type Actor, openActor } from './embedded';
+import { EXPANSION_PROPERTIES, Expansion, errorCodeIn } from './expansion';
+
+/** Where roads come from: a graph on this machine, or a Valhalla server. */
+export type RoadSource = { graphDir: string } | { url: string };
+
+export const COSTING: Record<RoutedMode, string> = {
+  drive: 'auto',
+  cycle: 'bicycle',
+  walk: 'pedestrian',
+};
+
+/** Further from a road than this, a destination is at sea or outside the data. */
+const NEAREST_ROAD_METRES = 500;
+/** Valhalla's codes for "unconnected regions" and "no suitable edges near location". */
+const NO_ROAD_CODES = new Set<unknown>([170, 171]);
+
+/** Every road within `minutes` of the destination, or null where no road is near it. */
+export async function expandFrom(
+  source: RoadSource,
+  { lat, lon }: Destination,
+  mode: RoutedMode,
+  minutes: number,
+): Promise<Expansion | null> {
+  const query = {
+    action: 'isochrone',
+    locations: [{ lat, lon, search_cutoff: NEAREST_ROAD_METRES }],
+    costing: COSTING[mode],
+    contours: [{ time: minutes }],
+    reverse: true,
+    dedupe: true,
+    generalize: 0,
+    expansion_properties: EXPANSION_PROPERTIES,
+    format: 'pbf',
+  };
+  try {
+    const answer =
+      'url' in source ? askServer(source.url, query) : actorFor(source.graphDir).expansion(query);
+    return new Expansion(await answer);
+  } catch (error) {
+    if (NO_ROAD_CODES.has((error as { code?: unknown }).code)) return null;
+    throw error;
+  }
+}
+
+const actors = new Map<string, Actor>();
+
+function actorFor(graphDir: string): Actor {
+  const actor = actors.get(graphDir) ?? openActor(graphDir);
+  actors.set(graphDir, actor);
+  return actor;
+}
+
+async function askServer(url: string, query: object): Promise<Uint8Array> {
+  const response = await fetch(`${url.replace(/\/+$/, '')}/expansion`, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body: JSON.stringify(query),
+  }).catch((cause: unknown) => {
+    throw new Error('The server at VALHALLA_URL cannot be reached.', { cause });
+  });
+  const body = Buffer.from(await response.arrayBuffer());
+  const isPbf = response.headers.get('content-type')?.includes('protobuf');
+  if (response.ok && isPbf) return body;
+  const code = isPbf ? errorCodeIn(body) : undefined;
+  const answer = `HTTP ${response.status}${code ? `, Valhalla error ${code}` : ''}`;
+  const error = new Error(`The server at VALHALLA_URL gave no expansion in PBF (${answer}).`);
+  throw Object.assign(error, { code });
+}
