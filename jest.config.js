@@ -33,7 +33,6 @@ export default {
   transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED.join('|')})`],
   // Under React Native's export conditions `ws` resolves to a stub for browsers.
   moduleNameMapper: { '^ws$': '<rootDir>/node_modules/ws/index.js' },
-  modulePaths: ['<rootDir>/apps/app/node_modules'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/tests/support/jest-setup.ts'],
   testTimeout: 120_000,

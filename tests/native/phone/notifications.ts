@@ -70,7 +70,8 @@ nativeModule('ExpoNotificationScheduler', {
     else notifications.scheduled.set(identifier, request);
     return identifier;
   },
-  cancelAllScheduledNotificationsAsync: async () => notifications.scheduled.clear(),
+  getAllScheduledNotificationsAsync: async () => [...notifications.scheduled.values()],
+  cancelScheduledNotificationAsync: async (id) => void notifications.scheduled.delete(id),
 });
 nativeModule('ExpoNotificationPresenter', {
   getPresentedNotificationsAsync: async () =>

@@ -26,7 +26,10 @@ export const system = {
   sharedFiles: [],
   lock: () => enter('background'),
   unlock: () => enter('active'),
-  connect: (isConnected) => network.emit('onNetworkStateChanged', { isConnected }),
+  showPrompt: () => enter('inactive'),
+  connect(isConnected, type = isConnected ? 'WIFI' : 'NONE') {
+    network.emit('onNetworkStateChanged', { isConnected, type });
+  },
   openLink(url) {
     for (const listener of [...linkListeners]) listener({ url });
   },

@@ -63,16 +63,7 @@ export const notifier: Notifier = {
   onResponse,
 
   scheduler: {
-    schedule: inTurn(async (alerts: TimedAlert[]) => {
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      for (const alert of alerts) {
-        await post(alert, {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: Math.max(alert.at, Date.now() + SHORTEST_NOTICE),
-          channelId: CHANNEL,
-        });
-      }
-    }),
+    schedule: inTurn(replacePending),
     isExact: async () => ExactAlarms?.areAllowed() ?? true,
   },
 
@@ -84,7 +75,25 @@ async function isShowing(id: string): Promise<boolean> {
   return shown.some(({ request }) => request.identifier === id);
 }
 
-async function post(alert: Alert, trigger: Notifications.NotificationTriggerInput): Promise<void> {
+async function replacePending(alerts: TimedAlert[]): Promise<void> {
+  for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+    // The client counts an alert as shown once its time has come, but Android may fire it late.
+    const isDue = Number(content.data?.at) <= Date.now();
+    if (!isDue) await Notifications.cancelScheduledNotificationAsync(identifier);
+  }
+  for (const alert of alerts) {
+    await post(alert, {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: Math.max(alert.at, Date.now() + SHORTEST_NOTICE),
+      channelId: CHANNEL,
+    });
+  }
+}
+
+async function post(
+  alert: Alert & Partial<TimedAlert>,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
   await prepared;
   await Notifications.scheduleNotificationAsync({
     identifier: alert.id,
@@ -92,7 +101,7 @@ async function post(alert: Alert, trigger: Notifications.NotificationTriggerInpu
       title: alert.title,
       body: alert.body,
       sound: true,
-      data: { meetupId: alert.meetupId },
+      data: { meetupId: alert.meetupId, at: alert.at ?? Date.now() },
       ...(alert.offersLeaving && { categoryIdentifier: LEAVING }),
     },
     trigger,

@@ -8,6 +8,10 @@ export function persisterOf(serverUrl: string, store: Store): Persister {
   const database = openDatabaseSync('store.db', {}, dataFolder(keyOf(serverUrl)).uri);
   // What is deleted from the store should be gone from the file's bytes too.
   database.execSync('PRAGMA secure_delete = ON');
-  // tinybase swallows a failed load or save unless it is given somewhere to report it.
-  return createExpoSqlitePersister(store, database, undefined, undefined, console.error);
+  return createExpoSqlitePersister(store, database, undefined, undefined, reportFailure);
+}
+
+/** tinybase would swallow a failed load or save. It counts the first launch's empty file as one. */
+function reportFailure(error: Error): void {
+  if (error.message !== 'tinybase:1:null') console.warn(error);
 }
