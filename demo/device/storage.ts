@@ -1,0 +1,39 @@
+import type { Ports } from '@meetup-eta/client';
+import { createCustomPersister } from 'tinybase/persisters';
+
+/** A device's disk. It outlives the app, so a client can be killed and launched again. */
+export class SimulatedStorage {
+  /** The store, as the JSON that would be on disk. */
+  store: string | undefined;
+  readonly secrets = new Map<string, string>();
+  readonly files = new Map<string, Uint8Array>();
+
+  readonly ports: Pick<Ports, 'persist' | 'secrets' | 'files'> = {
+    persist: (store) =>
+      createCustomPersister(
+        store,
+        async () => (this.store === undefined ? undefined : JSON.parse(this.store)),
+        async (getContent) => {
+          this.store = JSON.stringify(getContent());
+        },
+        () => {},
+        () => {},
+      ),
+    secrets: shelf(this.secrets),
+    files: { ...shelf(this.files), list: async () => [...this.files.keys()] },
+  };
+}
+
+interface Shelf<Value> {
+  read(key: string): Promise<Value | null>;
+  write(key: string, value: Value): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+function shelf<Value>(values: Map<string, Value>): Shelf<Value> {
+  return {
+    read: async (key) => values.get(key) ?? null,
+    write: async (key, value) => void values.set(key, value),
+    remove: async (key) => void values.delete(key),
+  };
+}

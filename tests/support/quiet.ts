@@ -1,0 +1,37 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+const ANSWERS = {
+  hello: ['ready'],
+  ping: ['pong'],
+  status: ['ack', 'refused'],
+  subscribe: ['view', 'gone', 'refused'],
+};
+
+/** Whether the last frame of each kind on the open socket has had its answer. */
+function isAnswered({ sockets, traffic }) {
+  if (sockets.size === 0) return true;
+  if ([...sockets].some((socket) => socket.readyState !== socket.OPEN)) return false;
+  const later = new Set();
+  for (let index = traffic.length - 1; index >= 0; index--) {
+    const { channel, direction, text } = traffic[index];
+    if (channel !== 'socket') continue;
+    const type = /"type":"(\w+)"/.exec(text)[1];
+    if (direction === 'received') later.add(type);
+    else if (!ANSWERS[type].some((answer) => later.has(answer))) return false;
+    if (type === 'hello') break;
+  }
+  return true;
+}
+
+/** Resolves once nothing is in flight on any of these networks and nothing new has come. */
+export async function untilQuiet(networks) {
+  const activity = () => networks.reduce((sum, { traffic }) => sum + traffic.length, 0);
+  const giveUpAt = Date.now() + 20_000;
+  for (let calmRounds = 0; calmRounds < 3; ) {
+    if (Date.now() > giveUpAt) throw new Error('The network never went quiet.');
+    const before = activity();
+    await pause(2);
+    const isIdle = networks.every((each) => each.requestsUnderWay === 0 && isAnswered(each));
+    calmRounds = isIdle && activity() === before ? calmRounds + 1 : 0;
+  }
+}
