@@ -1,0 +1,24 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+import { version } from '../../../../package.json';
+import { SetupError } from '../setup-error';
+import { addPlacesCommand } from './places-command';
+import { addRegionCommands } from './region-commands';
+import { addServeCommand } from './serve-command';
+
+const program = new Command('meetup-eta')
+  .description('The server for Group Meetup Eta: arrival times, never positions.')
+  .version(version)
+  .showHelpAfterError('Add --help to see the usage.');
+
+addServeCommand(program);
+addRegionCommands(program);
+addPlacesCommand(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof SetupError)) throw error;
+  console.error(error.message);
+  process.exitCode = 1;
+}

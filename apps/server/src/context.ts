@@ -1,0 +1,36 @@
+import type { Clock } from '@meetup-eta/core';
+import type { Logger } from 'pino';
+import type { BackgroundTask } from './background-task';
+import type { Storage } from './db/storage';
+import type { Tokens } from './identities/tokens';
+import type { Limits } from './limits/limits';
+import type { StatusWriter } from './meetups/status-writer';
+import type { Metrics } from './metrics';
+import type { PushSender } from './push/push-sender';
+import type { PushServices } from './push/services';
+import type { Regions } from './regions';
+import type { Settings } from './settings';
+
+/** What a server is given. */
+export interface Resources {
+  readonly settings: Settings;
+  readonly clock: Clock;
+  readonly log: Logger;
+  readonly metrics: Metrics;
+  readonly storage: Storage;
+  readonly tokens: Tokens;
+  readonly limits: Limits;
+  readonly regions: Regions;
+  readonly pushServices: PushServices;
+  readonly webPushKey: string;
+  readonly stopping: AbortSignal;
+}
+
+/** Everything that an operation may use. There is no other shared state. */
+export interface Context extends Resources {
+  readonly statuses: StatusWriter;
+  readonly push: PushSender;
+  readonly deliveries: BackgroundTask;
+  readonly fields: BackgroundTask;
+  readonly minuteJob: BackgroundTask;
+}

@@ -1,0 +1,30 @@
+import { type Kysely, sql } from 'kysely';
+import { SetupError } from '../setup-error';
+import { initial } from './migrations/001-initial';
+import type { Storage } from './storage';
+
+/** A database's version is how many of these it has been through. */
+const MIGRATIONS = [initial];
+
+export function refuseNewerFormat(version: number): void {
+  if (version <= MIGRATIONS.length) return;
+  throw new SetupError(
+    `The database is in format ${version}, and this release reads up to ${MIGRATIONS.length}. It was left as it is: upgrade meetup-eta.`,
+  );
+}
+
+/** One transaction, so a start that fails half-way leaves the old format whole. */
+export function migrate(storage: Storage): Promise<void> {
+  return storage.transaction(async (tx) => {
+    await tx.lockName('migrations');
+    await sql`create table if not exists migrations (version integer primary key)`.execute(tx.db);
+    const done = await sql<{ version: number }>`select version from migrations`.execute(tx.db);
+    const version = Math.max(0, ...done.rows.map((row) => row.version));
+    refuseNewerFormat(version);
+    for (const [index, migration] of MIGRATIONS.entries()) {
+      if (index < version) continue;
+      await migration(tx.db as Kysely<unknown>, storage.dialect);
+      await sql`insert into migrations values (${index + 1})`.execute(tx.db);
+    }
+  });
+}

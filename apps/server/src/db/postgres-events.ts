@@ -1,0 +1,74 @@
+import { SECOND } from '@meetup-eta/core';
+import { sql } from 'kysely';
+import pg from 'pg';
+import type { Event, EventListener } from './events';
+import type { Database } from './tables';
+
+const CHANNEL = 'meetup_eta';
+/** PostgreSQL refuses a payload of 8,000 bytes. */
+const MAX_PAYLOAD_BYTES = 7900;
+const RECONNECT_AFTER = SECOND / 2;
+const CHECK_EVERY = 10 * SECOND;
+
+/** Sends a transaction's events in one statement. PostgreSQL passes them on when it commits. */
+export async function notify(trx: Database, events: Event[]): Promise<void> {
+  if (events.length === 0) return;
+  const payloads: string[][] = [];
+  let room = 0;
+  for (const event of events) {
+    const json = JSON.stringify(event);
+    const size = Buffer.byteLength(json) + 1;
+    if (size > room) {
+      payloads.push([]);
+      room = MAX_PAYLOAD_BYTES;
+    }
+    payloads.at(-1)?.push(json);
+    room -= size;
+  }
+  const texts = payloads.map((payload) => `[${payload.join()}]`);
+  await sql`select pg_notify(${CHANNEL}, text) from unnest(${texts}::text[]) text`.execute(trx);
+}
+
+/** A connection that hears every server's events, and calls for a resync after each gap. */
+export class EventChannel {
+  #client: pg.Client | undefined;
+  #timer: NodeJS.Timeout | undefined;
+
+  constructor(
+    private readonly config: pg.ClientConfig,
+    private readonly listener: EventListener,
+  ) {}
+
+  async open(): Promise<void> {
+    const client = new pg.Client({ ...this.config, query_timeout: CHECK_EVERY });
+    this.#client = client;
+    client.on('error', () => this.#replace(client));
+    await client.connect();
+    await client.query(`listen ${CHANNEL}`);
+    if (client !== this.#client) return;
+    client.on('notification', ({ payload = '[]' }) => this.listener(JSON.parse(payload)));
+    this.listener([{ type: 'resync' }]);
+    // A connection that only listens would never learn that it has been cut.
+    this.#timer = setInterval(
+      () => client.query('select 1').catch(() => this.#replace(client)),
+      CHECK_EVERY,
+    );
+  }
+
+  async close(): Promise<void> {
+    const client = this.#client;
+    this.#client = undefined;
+    clearTimeout(this.#timer);
+    await client?.end();
+  }
+
+  #replace(lost: pg.Client | undefined): void {
+    if (!lost || lost !== this.#client) return;
+    void this.close();
+    this.#timer = setTimeout(() => {
+      const opening = this.open();
+      const client = this.#client;
+      opening.catch(() => this.#replace(client));
+    }, RECONNECT_AFTER);
+  }
+}

@@ -1,0 +1,104 @@
+import { SECOND } from '@meetup-eta/core';
+import { Kysely, PostgresDialect, sql } from 'kysely';
+import pg from 'pg';
+import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { SetupError } from '../setup-error';
+import type { Event } from './events';
+import { EventChannel, notify } from './postgres-events';
+import type { Storage, Transaction } from './storage';
+import type { Database, Tables } from './tables';
+
+/** The SQLSTATE classes for connections, conflicts, resources, shutdowns and I/O. */
+const OUTAGE_STATE = /^(08|25006|25P03|40|53|55|57|58)/;
+/** pg gives these failures no code. */
+const LOST_CONNECTION =
+  /^(Connection terminated|Client has encountered|Query read timeout|timeout)/;
+
+export async function openPostgres(url: string): Promise<Storage> {
+  const config: pg.PoolConfig = {
+    connectionString: url,
+    application_name: 'meetup-eta',
+    keepAlive: true,
+    connectionTimeoutMillis: 5 * SECOND,
+    lock_timeout: 5 * SECOND,
+    // A server that freezes must not keep its meetups locked.
+    idle_in_transaction_session_timeout: 15 * SECOND,
+    types: new pg.TypeOverrides(),
+  };
+  // Every bigint here is a time or a count, and fits a number.
+  (config.types as pg.TypeOverrides).setTypeParser(pg.types.builtins.INT8, Number);
+  const pool = await connect(config);
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  let channel: EventChannel | undefined;
+
+  return {
+    dialect: 'postgres',
+    db,
+    transaction: (work) =>
+      db.transaction().execute(async (trx) => {
+        const events: Event[] = [];
+        const result = await work({ db: trx, events, ...locksOf(trx) });
+        await notify(trx, events);
+        return result;
+      }),
+    async listen(listener) {
+      channel = new EventChannel(config, listener);
+      await channel.open();
+    },
+    counters: (name, seconds) =>
+      new Promise((resolve, reject) => {
+        const counters: RateLimiterPostgres = new RateLimiterPostgres(
+          {
+            storeClient: pool,
+            storeType: 'pool',
+            tableName: 'rate_limits',
+            keyPrefix: name,
+            duration: seconds,
+            points: 1,
+          },
+          (error) => (error ? reject(error) : resolve(counters)),
+        );
+      }),
+    // PostgreSQL reuses the space of deleted rows in its own time.
+    async scrub() {},
+    isOutage,
+    async close() {
+      await channel?.close();
+      await pool.end();
+    },
+  };
+}
+
+async function connect(config: pg.PoolConfig): Promise<pg.Pool> {
+  const pool = new pg.Pool(config);
+  // A lost connection fails the query that needs it, and the pool then makes another.
+  pool.on('error', () => {});
+  pool.on('connect', (client) => client.on('error', () => {}));
+  try {
+    await pool.query('select 1');
+    return pool;
+  } catch (error) {
+    await pool.end();
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new SetupError(`Cannot reach PostgreSQL (${message || code}). Check DATABASE_URL.`);
+  }
+}
+
+function locksOf(trx: Database): Pick<Transaction, 'lock' | 'lockName'> {
+  return {
+    async lock(table, ids) {
+      // In one order everywhere, so that two batches cannot wait for each other.
+      const rows = sql`select from ${sql.table(table)} where id = any(${ids})`;
+      await sql`${rows} order by id for update`.execute(trx);
+    },
+    async lockName(name) {
+      await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(trx);
+    },
+  };
+}
+
+function isOutage(error: unknown): boolean {
+  if (error instanceof pg.DatabaseError) return OUTAGE_STATE.test(error.code ?? '');
+  if (error instanceof AggregateError) return error.errors.some(isOutage);
+  return error instanceof Error && ('syscall' in error || LOST_CONNECTION.test(error.message));
+}

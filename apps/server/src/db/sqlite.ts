@@ -1,0 +1,114 @@
+import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
+import { dirname, join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect, type SqliteStatement, sql } from 'kysely';
+import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { SetupError } from '../setup-error';
+import type { Event, EventListener } from './events';
+import { refuseNewerFormat } from './migrate';
+import type { Storage } from './storage';
+import type { Tables } from './tables';
+
+/** Waiting for another process's lock blocks this one's thread, so the wait is short. */
+const BUSY_TIMEOUT = 100;
+const MAX_STATEMENTS = 500;
+const OUTAGE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
+
+export function databaseFile(dataDir: string): string {
+  return join(dataDir, 'meetup-eta.db');
+}
+
+export function openSqlite(file: string): Storage {
+  const connection = connect(file);
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: adapt(connection) }) });
+  let listener: EventListener | undefined;
+  // A transaction holds the only write lock there is.
+  const alreadyLocked = async (): Promise<void> => {};
+
+  return {
+    dialect: 'sqlite',
+    db,
+    async transaction(work) {
+      const events: Event[] = [];
+      const result = await db
+        .transaction()
+        .execute((trx) => work({ db: trx, events, lock: alreadyLocked, lockName: alreadyLocked }));
+      listener?.(events);
+      return result;
+    },
+    async listen(next) {
+      listener = next;
+    },
+    counters: async (name, seconds) =>
+      new RateLimiterMemory({ keyPrefix: name, duration: seconds, points: 1 }),
+    async scrub() {
+      await sql`pragma wal_checkpoint(truncate)`.execute(db);
+    },
+    isOutage: (error) => error instanceof Sqlite.SqliteError && OUTAGE.test(error.code),
+    close: () => db.destroy(),
+  };
+}
+
+/** Zero for a database that meetup-eta has never written. */
+export function formatOf(connection: Sqlite.Database): number {
+  if (!connection.prepare("select 1 from sqlite_schema where name = 'migrations'").get()) return 0;
+  return Number(connection.prepare('select max(version) from migrations').pluck().get());
+}
+
+function connect(file: string): Sqlite.Database {
+  let connection: Sqlite.Database | undefined;
+  try {
+    // SQLite gives its log files the mode of the database file.
+    mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+    if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+    connection = new Sqlite(file);
+    refuseNewerFormat(formatOf(connection));
+    chmodSync(file, 0o600);
+    connection.pragma('journal_mode = wal');
+    connection.pragma('synchronous = full');
+    connection.pragma('secure_delete = on');
+    connection.pragma('foreign_keys = on');
+    connection.pragma('temp_store = memory');
+    connection.pragma(`busy_timeout = ${BUSY_TIMEOUT}`);
+    return connection;
+  } catch (error) {
+    connection?.close();
+    throw explain(error as NodeJS.ErrnoException, file);
+  }
+}
+
+function explain(error: NodeJS.ErrnoException, file: string): Error {
+  if (!error.code || error.code.startsWith('ERR_')) return error;
+  if (/NOTADB|CORRUPT/.test(error.code)) {
+    return new SetupError(
+      `${file} is damaged. Bring back a backup with "meetup-eta restore FILE".`,
+    );
+  }
+  if (/BUSY/.test(error.code)) {
+    return new SetupError(`Another program has locked ${file}. Close it and try again.`);
+  }
+  return new SetupError(
+    `Cannot write to ${dirname(file)} (${error.code}). Set DATA_DIR to a writable folder with free space.`,
+  );
+}
+
+/** Prepares each statement once, where Kysely would prepare it on every use. */
+function adapt(connection: Sqlite.Database): {
+  prepare(text: string): SqliteStatement;
+  close(): void;
+} {
+  const statements = new Map<string, SqliteStatement>();
+  return {
+    prepare(text) {
+      let statement = statements.get(text);
+      if (!statement) {
+        if (statements.size >= MAX_STATEMENTS) statements.clear();
+        // Takes the write lock at once, so that nothing changes between a read and its write.
+        statement = connection.prepare(text === 'begin' ? 'begin immediate' : text);
+        statements.set(text, statement);
+      }
+      return statement;
+    },
+    close: () => connection.close(),
+  };
+}

@@ -1,0 +1,96 @@
+import type {
+  Instant,
+  LiveStatus,
+  MeetupId,
+  MeetupRecord,
+  Profile,
+  ProfileId,
+  PushTarget,
+} from '@meetup-eta/core';
+import type { Kysely } from 'kysely';
+
+/** SQLite has no booleans. */
+export type Flag = 0 | 1;
+
+export interface MeetupRow extends Omit<MeetupRecord, 'locked' | 'repeatsWeekly'> {
+  locked: Flag;
+  repeatsWeekly: Flag;
+  /** Where the destination was when arrivals were last reset, so that small moves add up. */
+  anchorLat: number;
+  anchorLon: number;
+  /** When arrivals were last reset. What a device observed before that was about another place. */
+  movedAt: Instant;
+  allArrivedAt: Instant | null;
+  extension: number;
+  /** How many weeks in a row before this one nobody joined. */
+  idleWeeks: number;
+  /** When the minute job next has something to do for it. */
+  dueAt: Instant;
+}
+
+export interface Tables {
+  /** `material` is JSON. */
+  keys: { id: string; kind: 'signing' | 'web_push'; material: string; createdAt: Instant };
+  profiles: Profile & { id: ProfileId; createdAt: Instant; lastSeenAt: Instant };
+  /** One for each device that holds the identity. */
+  secrets: { hash: string; profileId: ProfileId };
+  handoffs: { hash: string; profileId: ProfileId; expiresAt: Instant };
+  meetups: MeetupRow;
+  /** Outlives its meetup by a year, so that an old link never leads to strangers. */
+  codes: { code: string; meetupId: MeetupId | null; retiredAt: Instant | null; replaced: Flag };
+  /** Leaving deletes the row, and the role follows from `meetups.hostId`. */
+  memberships: {
+    meetupId: MeetupId;
+    profileId: ProfileId;
+    savedAt: Instant;
+    joinedLiveAt: Instant | null;
+    /** Counts up with each save and live join, since two may share a millisecond. */
+    turn: number;
+  };
+  removals: { meetupId: MeetupId; profileId: ProfileId };
+  /** A row exists only while its member is joined live. */
+  live_status: LiveStatus & { meetupId: MeetupId; profileId: ProfileId; fromDevice: Flag };
+  fields: {
+    meetupId: MeetupId;
+    /** Becomes `meetups.fieldId` once there are bytes. */
+    id: string;
+    bytes: Uint8Array | null;
+    /** Null once it is built, or known to lie outside `triedRegions`. */
+    dueAt: Instant | null;
+    attempts: number;
+    triedRegions: string | null;
+  };
+  inbox: {
+    id: string;
+    profileId: ProfileId;
+    meetupId: MeetupId;
+    /** Whom it names, so that it is erased with them. */
+    aboutId: ProfileId | null;
+    /** A `Notice` as JSON. */
+    notice: string;
+    createdAt: Instant;
+    /** How many pushes of it are under way or sent. With any, the app is not given it as well. */
+    pushes: number;
+  };
+  /** `target` is a `PushTarget` as JSON, and `id` a hash of its address. */
+  push_targets: {
+    id: string;
+    profileId: ProfileId;
+    kind: PushTarget['kind'];
+    target: string;
+    createdAt: Instant;
+  };
+  deliveries: {
+    id: string;
+    targetId: string;
+    meetupId: MeetupId;
+    /** Null for a live view. */
+    noticeId: string | null;
+    dueAt: Instant;
+    attempts: number;
+    /** What a live view last showed. */
+    shown: string | null;
+  };
+}
+
+export type Database = Kysely<Tables>;

@@ -1,0 +1,74 @@
+import { type Endpoint, type EndpointName, endpoints, type ProfileId } from '@meetup-eta/core';
+import express, { type Request, type RequestHandler, type Response, Router } from 'express';
+import * as z from 'zod';
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+import type { Download } from './handler';
+import { handlers } from './handlers';
+import { identityCookie } from './identity-cookie';
+
+export const MAX_BODY_BYTES = 64 * 1024;
+
+const NO_FIELDS = z.strictObject({});
+// A page on another site can post text without asking first, but not JSON.
+const readJson = express.json({ limit: MAX_BODY_BYTES, inflate: false });
+
+type AnyHandler = (context: Context, call: object) => Promise<unknown>;
+
+/** One route for each row of the endpoint table. */
+export function api(context: Context): Router {
+  const router = Router();
+  for (const name of Object.keys(endpoints) as EndpointName[]) {
+    const endpoint: Endpoint = endpoints[name];
+    const method = endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
+    router[method](endpoint.path, readJson, serve(context, endpoint, handlers[name] as AnyHandler));
+  }
+  return router;
+}
+
+function serve(context: Context, endpoint: Endpoint, handler: AnyHandler): RequestHandler {
+  return async (request, response) => {
+    const answer = await handler(context, {
+      caller: endpoint.auth ? await authenticate(context, request) : undefined,
+      params: endpoint.params && validated(endpoint.params, request.params),
+      body: validated(endpoint.body ?? NO_FIELDS, bodyOf(request)),
+      address: request.ip ?? '',
+      cookie: identityCookie(context.settings, request, response),
+    });
+    if (!endpoint.response) response.status(204).end();
+    else if (endpoint.response === 'bytes') download(response, answer as Download);
+    else response.json(z.encode(endpoint.response, answer));
+  };
+}
+
+export function bearerTokenOf(request: Request): string {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+}
+
+async function authenticate({ tokens, limits }: Context, request: Request): Promise<ProfileId> {
+  const caller = await tokens.verify(bearerTokenOf(request));
+  limits.call(caller);
+  return caller;
+}
+
+function bodyOf({ body, headers }: Request): unknown {
+  if (body === undefined && Number(headers['content-length']) > 0) {
+    throw new Refusal('invalid_request', 'Send the body with Content-Type: application/json.');
+  }
+  return body ?? {};
+}
+
+function validated(schema: z.ZodType, input: unknown): unknown {
+  const result = schema.safeParse(input);
+  if (!result.success) throw Refusal.invalid(result.error);
+  return result.data;
+}
+
+function download(response: Response, { bytes, headers }: Download): void {
+  if (bytes)
+    response
+      .type('application/octet-stream')
+      .set(headers ?? {})
+      .send(bytes);
+  else response.status(204).end();
+}

@@ -1,0 +1,36 @@
+import type { IncomingMessage } from 'node:http';
+import { SERVER_TIME_HEADER } from '@meetup-eta/core';
+import express, { type Express } from 'express';
+import type { Context } from '../context';
+import { Refusal } from '../refusal';
+import { api } from './api';
+import { appLinks } from './app-links';
+import { answerErrors } from './errors';
+import { observeRequests, serveMetrics } from './observe';
+import { securityHeaders } from './security-headers';
+import { webApp } from './web-app';
+
+export function createApp(context: Context): Express {
+  const { settings, clock } = context;
+  const app = express();
+  app.set('trust proxy', settings.TRUST_PROXY).set('etag', false).disable('x-powered-by');
+
+  app.use(observeRequests(context), securityHeaders(settings), (_request, response, next) => {
+    response.set({ [SERVER_TIME_HEADER]: clock.now(), 'Cache-Control': 'no-store' });
+    next();
+  });
+  app.use(api(context), appLinks(settings));
+  if (settings.METRICS_TOKEN) app.get('/metrics', serveMetrics(context, settings.METRICS_TOKEN));
+  app.use(webApp(context), () => {
+    throw new Refusal('not_found', 'There is nothing at this address.');
+  });
+  app.use(answerErrors(context));
+  return app;
+}
+
+/** The caller's address by the app's own rule for proxies, for a request that it never handles. */
+export function addressOf(app: Express, request: IncomingMessage): string {
+  return (
+    Reflect.get(app.request, 'ip', { app, headers: request.headers, socket: request.socket }) ?? ''
+  );
+}

@@ -1,0 +1,56 @@
+import type { EndpointName } from '@meetup-eta/core';
+import { getField } from '../fields/get-field';
+import { createHandoff } from '../identities/create-handoff';
+import { createIdentity } from '../identities/create-identity';
+import { createToken } from '../identities/create-token';
+import { deleteMe } from '../identities/delete-me';
+import { getMe } from '../identities/get-me';
+import { recoverIdentity } from '../identities/recover-identity';
+import { redeemHandoff } from '../identities/redeem-handoff';
+import { updateMe } from '../identities/update-me';
+import { createMeetup } from '../meetups/create-meetup';
+import { editMeetup } from '../meetups/edit-meetup';
+import { endMeetup } from '../meetups/end-meetup';
+import { extendMeetup } from '../meetups/extend-meetup';
+import { getMeetup } from '../meetups/get-meetup';
+import { handOverHost } from '../meetups/hand-over-host';
+import { joinMeetup } from '../meetups/join-meetup';
+import { leaveMeetup } from '../meetups/leave-meetup';
+import { previewMeetup } from '../meetups/preview-meetup';
+import { putStatus } from '../meetups/put-status';
+import { removeMember } from '../meetups/remove-member';
+import { replaceCode } from '../meetups/replace-code';
+import { startMeetup } from '../meetups/start-meetup';
+import { clearNotices } from '../push/clear-notices';
+import { putPushTarget } from '../push/put-push-target';
+import type { Handler } from './handler';
+import * as aboutTheServer from './server-handlers';
+
+/** An endpoint without a handler does not compile. */
+export const handlers: { [Name in EndpointName]: Handler<Name> } = {
+  ...aboutTheServer,
+  createIdentity,
+  recoverIdentity,
+  createToken,
+  getMe,
+  updateMe,
+  deleteMe,
+  createHandoff,
+  redeemHandoff,
+  clearNotices,
+  putPushTarget,
+  getField,
+  createMeetup,
+  previewMeetup,
+  joinMeetup,
+  getMeetup,
+  editMeetup,
+  putStatus,
+  leaveMeetup,
+  endMeetup,
+  startMeetup,
+  extendMeetup,
+  replaceCode,
+  handOverHost,
+  removeMember,
+};

@@ -1,0 +1,42 @@
+import { randomInt } from 'node:crypto';
+import { DAY, generateCode, type Instant, type MeetupId } from '@meetup-eta/core';
+import type { Database } from '../db/tables';
+
+const RESERVED_AFTER_END = 365 * DAY;
+
+/** Draws codes until one is free. */
+export async function issueCode(db: Database, meetupId: MeetupId): Promise<string> {
+  for (;;) {
+    const issued = await db
+      .insertInto('codes')
+      .values({ code: generateCode(randomInt), meetupId, retiredAt: null, replaced: 0 })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('code')
+      .executeTakeFirst();
+    if (issued) return issued.code;
+  }
+}
+
+export async function passCode(db: Database, code: string, meetupId: MeetupId): Promise<void> {
+  await db.updateTable('codes').set({ meetupId }).where('code', '=', code).execute();
+}
+
+export async function retireCode(
+  db: Database,
+  code: string,
+  retiredAt: Instant,
+  reason: 'ended' | 'replaced',
+): Promise<void> {
+  await db
+    .updateTable('codes')
+    .set({ meetupId: null, retiredAt, replaced: reason === 'replaced' ? 1 : 0 })
+    .where('code', '=', code)
+    .execute();
+}
+
+export async function releaseOldCodes(db: Database, now: Instant): Promise<void> {
+  await db
+    .deleteFrom('codes')
+    .where('retiredAt', '<', now - RESERVED_AFTER_END)
+    .execute();
+}

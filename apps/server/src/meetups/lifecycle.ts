@@ -1,0 +1,36 @@
+import { goesLiveAt, type Instant, isOver, stateAt } from '@meetup-eta/core';
+import { retireCode } from './codes';
+import { type Change, tell } from './draft';
+import { repeatNextWeek } from './repeat';
+import { ERASE_AFTER_END } from './schedule';
+
+/** Stores what the clock has already decided, and tells the members once. */
+export async function catchUp(change: Change): Promise<void> {
+  const { record, now } = change;
+  const state = stateAt(record, now);
+  if (state === 'live' && record.liveAt === null) goLive(change, goesLiveAt(record));
+  if (isOver(state) && record.endedAt === null) await finish(change, record.expiresAt);
+  if (record.endedAt !== null && now >= record.endedAt + ERASE_AFTER_END) change.members = [];
+}
+
+/** Joins nobody: a saved member stays invisible until they choose to join. */
+export function goLive(change: Change, at: Instant): void {
+  change.record.liveAt = at;
+  tell(change, change.members, { kind: 'went_live' });
+}
+
+export function returnToScheduled({ record, members }: Change): void {
+  record.liveAt = null;
+  for (const member of members) {
+    member.joinedLiveAt = null;
+    member.live = null;
+  }
+}
+
+export async function finish(change: Change, at: Instant): Promise<void> {
+  const { record, members } = change;
+  record.endedAt = at;
+  for (const member of members) member.live = null;
+  const codeLivesOn = record.repeatsWeekly && members.length > 0 && (await repeatNextWeek(change));
+  if (!codeLivesOn) await retireCode(change.tx.db, record.code, at, 'ended');
+}

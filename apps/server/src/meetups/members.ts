@@ -1,0 +1,72 @@
+import type { ProfileId } from '@meetup-eta/core';
+import type { Tables } from '../db/tables';
+import { Refusal } from '../refusal';
+import { type Change, tell } from './draft';
+import { finish } from './lifecycle';
+import { findMember, hasEnded, isHost, type Member, viewOf } from './stored-meetup';
+
+/** Gives someone a seat as a saver, unless they are in too many meetups already. */
+export async function admit(change: Change, profile: Tables['profiles']): Promise<Member> {
+  const { id: profileId, displayName, avatarId } = profile;
+  const limit = change.context.settings.LIMIT_MEETUPS_PER_IDENTITY;
+  const { count } = await change.tx.db
+    .selectFrom('memberships')
+    .innerJoin('meetups', 'meetups.id', 'memberships.meetupId')
+    .select(({ fn }) => fn.countAll<number>().as('count'))
+    .where('profileId', '=', profileId)
+    .where('endedAt', 'is', null)
+    .executeTakeFirstOrThrow();
+  if (count >= limit) {
+    throw new Refusal('limit_reached', `An identity can be in ${limit} meetups. Leave one first.`);
+  }
+
+  const seat = { savedAt: change.now, joinedLiveAt: null, turn: nextTurn(change), live: null };
+  const member = { profileId, displayName, avatarId, ...seat };
+  change.members.push(member);
+  return member;
+}
+
+export function joinLive(change: Change, member: Member): void {
+  if (member.live) return;
+  member.joinedLiveAt = change.now;
+  member.turn = nextTurn(change);
+  member.live = { status: 'waiting', etaAt: null, updatedAt: change.now, fromDevice: 0 };
+  change.members = [...change.members.filter((other) => other !== member), member];
+}
+
+function nextTurn({ members }: Change): number {
+  return (members.at(-1)?.turn ?? 0) + 1;
+}
+
+/** The host's role passes to the earliest joiner, else to the earliest saver. */
+export async function depart(change: Change, profileId: ProfileId): Promise<void> {
+  change.members = change.members.filter((member) => member.profileId !== profileId);
+  const heir =
+    change.members.find(({ live }) => live) ??
+    change.members.toSorted((one, other) => one.savedAt - other.savedAt)[0];
+  if (heir && isHost(change, profileId)) makeHost(change, heir);
+  if (!heir && !hasEnded(change, change.now)) await finish(change, change.now);
+}
+
+export function makeHost(change: Change, member: Member): void {
+  change.record.hostId = member.profileId;
+  if (!hasEnded(change, change.now)) tell(change, [member], { kind: 'now_host' });
+}
+
+/** Someone on the host's list. Naming a saver must not reveal that they saved the plan. */
+export function requireParticipant(change: Change, id: ProfileId): Member {
+  const visible = viewOf(change, change.record.hostId, change.now)?.participants;
+  const member = visible?.some(({ profileId }) => profileId === id) && findMember(change, id);
+  if (!member) throw new Refusal('not_found', 'That person is not on your list of participants.');
+  return member;
+}
+
+export async function wasRemoved({ tx, record }: Change, profileId: ProfileId): Promise<boolean> {
+  const removal = await tx.db
+    .selectFrom('removals')
+    .select('profileId')
+    .where('meetupId', '=', record.id)
+    .where('profileId', '=', profileId)
+    .executeTakeFirst();
+  return removal !== undefined;
+}

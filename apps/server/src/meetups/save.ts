@@ -1,0 +1,59 @@
+import { isDeepStrictEqual } from 'node:util';
+import { type ProfileId, planOf } from '@meetup-eta/core';
+import type { Touched } from '../db/events';
+import type { MeetupRow } from '../db/tables';
+import { discardField, requestField } from '../fields/field-rows';
+import type { Change } from './draft';
+import { saveMembers } from './save-members';
+import { reschedule } from './schedule';
+
+/** Past this many, a whole view is as cheap as a list of changes. */
+const MAX_TOUCHED = 50;
+
+/**
+ * Stores what an operation changed and tells every server. A meetup left with no members is erased.
+ * `announced` is a member whose new status has gone out as an event of its own.
+ */
+export async function save(change: Change, announced?: ProfileId): Promise<void> {
+  const { context, tx, record, before } = change;
+  const meetupId = record.id;
+  if (change.members.length === 0) {
+    await tx.db.deleteFrom('meetups').where('id', '=', meetupId).execute();
+    tx.events.push({ type: 'meetup', meetupId, touched: [] });
+    return;
+  }
+
+  const recordChanged = await saveRecord(change);
+  const changed = (await saveMembers(change)).filter(({ id }) => id !== announced);
+  if (before && (recordChanged || changed.length > 0)) {
+    const seen = changed.filter(({ visible }) => visible).map(({ id }) => id);
+    const touched: Touched = seen.length > MAX_TOUCHED ? 'everyone' : seen;
+    tx.events.push({ type: 'meetup', meetupId, touched });
+  }
+  if (change.letters.length > 0) await context.push.send(tx, change.letters);
+}
+
+async function saveRecord(change: Change): Promise<boolean> {
+  const { tx, record, now } = change;
+  const old = change.before?.record;
+  const isNewPlace = old?.destLat !== record.destLat || old.destLon !== record.destLon;
+  const endsNow = record.endedAt !== null && old?.endedAt === null;
+  if (isNewPlace || endsNow) record.fieldId = null;
+  reschedule(change, now);
+  if (isDeepStrictEqual(old, record)) return false;
+  // Only what every member can see moves this time, or it would tell savers about the group.
+  if (!old || !isDeepStrictEqual(planOf(old, now), planOf(record, now))) record.updatedAt = now;
+
+  const row: MeetupRow = {
+    ...record,
+    locked: record.locked ? 1 : 0,
+    repeatsWeekly: record.repeatsWeekly ? 1 : 0,
+  };
+  const { id, ...columns } = row;
+  if (old) await tx.db.updateTable('meetups').set(columns).where('id', '=', id).execute();
+  else await tx.db.insertInto('meetups').values(row).execute();
+
+  if (endsNow) await discardField(tx.db, id);
+  else if (isNewPlace) await requestField(tx.db, id, now);
+  return true;
+}

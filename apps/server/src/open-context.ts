@@ -1,0 +1,86 @@
+import type { Clock } from '@meetup-eta/core';
+import type { DestinationStream } from 'pino';
+import { BackgroundTask } from './background-task';
+import type { Context, Resources } from './context';
+import { openStorage } from './db/open';
+import { fieldBuilds } from './fields/build-fields';
+import { ensureKey } from './identities/keys';
+import { Tokens } from './identities/tokens';
+import { openLimits } from './limits/limits';
+import { createLog } from './log';
+import { StatusWriter } from './meetups/status-writer';
+import { commitStatuses } from './meetups/store-statuses';
+import { Metrics } from './metrics';
+import { runMinuteJob } from './minute-job';
+import { deliverPushes } from './push/deliver';
+import { inbox } from './push/inbox';
+import { withPushServices } from './push/queue';
+import {
+  createPushServices,
+  generateWebPushKeys,
+  type PushNetwork,
+  pushSettings,
+} from './push/services';
+import { openRegions } from './regions';
+import { type Environment, readEnvironment, readSettings } from './settings';
+
+export interface ContextOptions {
+  env: Environment;
+  clock: Clock;
+  logStream?: DestinationStream;
+  pushNetwork?: PushNetwork;
+}
+
+export async function openContext(
+  options: ContextOptions,
+  stopping: AbortSignal,
+): Promise<Context> {
+  const { env, clock, logStream, pushNetwork: network } = options;
+  const settings = readSettings(env);
+  const push = readEnvironment(pushSettings, env);
+  const log = createLog(settings.LOG_LEVEL, logStream);
+  const storage = await openStorage(settings);
+  try {
+    const webPushKeys = await ensureKey(storage, 'web_push', clock.now(), generateWebPushKeys);
+    return assemble({
+      settings,
+      clock,
+      log,
+      storage,
+      stopping,
+      metrics: new Metrics(),
+      tokens: await Tokens.open(storage, clock),
+      limits: await openLimits(storage, clock, settings),
+      regions: openRegions({ dataDir: settings.DATA_DIR, valhallaUrl: settings.VALHALLA_URL, log }),
+      pushServices: createPushServices({ settings: push, webPushKeys, clock, network }),
+      webPushKey: webPushKeys.publicKey,
+    });
+  } catch (error) {
+    await storage.close();
+    throw error;
+  }
+}
+
+function assemble(resources: Resources): Context {
+  const buildFields = fieldBuilds();
+  const deliveries = new BackgroundTask(resources, 'pushes', () => deliverPushes(context));
+  const context: Context = {
+    ...resources,
+    deliveries,
+    push: withPushServices(inbox, deliveries),
+    statuses: new StatusWriter((batch) => commitStatuses(context, batch), resources),
+    fields: new BackgroundTask(resources, 'fields', () => buildFields(context)),
+    minuteJob: new BackgroundTask(resources, 'minute job', () => runMinuteJob(context)),
+  };
+  return context;
+}
+
+/** Finishes or cuts short whatever is under way, and only then lets go of the database. */
+export async function closeContext(context: Context): Promise<void> {
+  const { minuteJob, deliveries, fields } = context;
+  context.pushServices.close();
+  await context.regions.close();
+  await Promise.all([minuteJob, deliveries, fields].map((task) => task.finish()));
+  await context.statuses.drain();
+  await context.storage.close();
+}

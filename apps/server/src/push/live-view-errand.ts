@@ -1,0 +1,94 @@
+import { hash } from 'node:crypto';
+import { MINUTE, type ProfileId, type PushTarget, SECOND, type View } from '@meetup-eta/core';
+import { describeLiveView, type LiveViewModel } from '@meetup-eta/wording';
+import type { Context } from '../context';
+import { viewOf } from '../meetups/stored-meetup';
+import type { Delivery, Errand, MeetupSource } from './delivery';
+
+/** Looking on a beat keeps live views off the status path, and within Apple's budget. */
+const LOOK_EVERY = 30 * SECOND;
+/** An unchanged view is sent again before it would be drawn as stale. */
+const REFRESH_EVERY = 4 * MINUTE;
+
+type LiveViewTarget = Extract<PushTarget, { formats: unknown }>;
+
+export async function liveViewErrand(
+  context: Context,
+  delivery: Delivery & { target: LiveViewTarget },
+  meetups: MeetupSource,
+): Promise<Errand> {
+  const { meetupId, profileId: me, target, shown } = delivery;
+  const meetup = await meetups(meetupId);
+  const now = context.clock.now();
+  const view = meetup && viewOf(meetup, me, now);
+  const isLive = view?.meetup.state === 'live';
+  const model = isLive
+    ? describeLiveView({ view, me, leaveBy: null, asOf: now, now, formats: target.formats })
+    : blankModel(meetupId, now);
+
+  if (target.kind === 'live_view_start') {
+    const starts = isLive && !(await hasLiveView(context, delivery));
+    const message = starts ? ({ kind: 'live_view', event: 'start', model } as const) : undefined;
+    return { message, afterwards: 'done' };
+  }
+
+  const dueAt = now + LOOK_EVERY;
+  // A view that the phone has scheduled for go-live has yet to appear.
+  if (view?.meetup.state === 'scheduled' && !shown) return { afterwards: { dueAt, shown } };
+  if (!isLive) {
+    return { message: { kind: 'live_view', event: 'end', model }, afterwards: 'drop_target' };
+  }
+
+  const [oldCounts, oldLook] = shown?.split(' ') ?? [];
+  const counts = digest(model.counts);
+  const look = digest(essenceOf(view, me, model, now));
+  const afterwards = { dueAt, shown: `${counts} ${look}` };
+  // At first sight the phone has just drawn the view itself.
+  if (!shown || look === oldLook) return { afterwards };
+  const urgent = counts !== oldCounts;
+  return { message: { kind: 'live_view', event: 'update', model, urgent }, afterwards };
+}
+
+/** What has to change for a push to be worth sending. */
+function essenceOf(view: View, me: ProfileId, model: LiveViewModel, now: number): unknown {
+  const { mode, destName, startsAt } = view.meetup;
+  const mine = view.participants.find(({ profileId }) => profileId === me);
+  // Until then the view shows a leave-by that only the phone knows, and a push would wipe it.
+  const hasYetToLeave = mode === 'scheduled' && (!mine || mine.status === 'waiting');
+  if (hasYetToLeave) return [destName, startsAt];
+  return [model.spoken, model.marks, Math.floor(now / REFRESH_EVERY)];
+}
+
+function digest(value: unknown): string {
+  return hash('sha1', JSON.stringify(value), 'base64url');
+}
+
+async function hasLiveView({ storage }: Context, delivery: Delivery): Promise<boolean> {
+  const standing = await storage.db
+    .selectFrom('push_targets')
+    .innerJoin('deliveries', 'deliveries.targetId', 'push_targets.id')
+    .select('targetId')
+    .where((is) => is.and({ profileId: delivery.profileId, meetupId: delivery.meetupId }))
+    .where('kind', '=', 'live_view')
+    .executeTakeFirst();
+  return standing !== undefined;
+}
+
+/** An end must carry a last state, and whoever has lost access may be told nothing in it. */
+function blankModel(meetupId: string, now: number): LiveViewModel {
+  return {
+    meetupId,
+    destination: '',
+    headlineLabel: '',
+    headline: '',
+    myLabel: '',
+    myTime: '',
+    counts: '',
+    compactCount: '',
+    compactTime: '',
+    marks: [],
+    asOf: '',
+    staleAt: Math.floor(now / SECOND),
+    spoken: '',
+  };
+}

@@ -1,0 +1,61 @@
+import { randomInt } from 'node:crypto';
+import type { Duplex } from 'node:stream';
+import { CLOSE_CODE, type ErrorCode, type ProfileId, type ServerFrame } from '@meetup-eta/core';
+import { WebSocket } from 'ws';
+import type { Refusal } from '../refusal';
+import type { Room } from './room';
+import { toWire } from './wire';
+
+/** A reader that is this far behind has stopped. It gets whole views when it comes back. */
+export const MAX_BACKLOG_BYTES = 1024 * 1024;
+
+const TRY_AGAIN_LATER = 1013;
+const CLOSE_CODES: Partial<Record<ErrorCode, number>> = {
+  invalid_request: CLOSE_CODE.badFrame,
+  unauthorized: CLOSE_CODE.unauthorized,
+  limit_reached: CLOSE_CODE.overLimit,
+  rate_limited: CLOSE_CODE.overLimit,
+};
+
+/** Begins at random, so that two servers' marks do not meet. */
+let lastMark = randomInt(2 ** 29);
+
+/** A socket and the little that is kept with it. It has no timer or closure of its own. */
+export class Connection extends WebSocket {
+  stream!: Duplex;
+  /** Set once the token in `hello` has been checked. */
+  profileId: ProfileId | undefined;
+  /** While the token is being checked. Frames that come meanwhile wait for it. */
+  greeting: Promise<void> | undefined;
+  rooms: Room[] = [];
+  silentSweeps = 0;
+  /**
+   * Goes with each status from this socket, to spare it the echo. Sending a view renews it, since
+   * the view may have been read before that status was stored.
+   */
+  mark = 0;
+
+  renewMark(): void {
+    this.mark = ++lastMark;
+  }
+
+  sendFrame(frame: ServerFrame): void {
+    this.sendWire(toWire(frame));
+  }
+
+  sendWire(bytes: Buffer): void {
+    if (this.readyState === WebSocket.OPEN && !this.dropIfStalled()) this.stream.write(bytes);
+  }
+
+  dropIfStalled(): boolean {
+    const isStalled = this.stream.writableLength > MAX_BACKLOG_BYTES;
+    if (isStalled) this.terminate();
+    return isStalled;
+  }
+
+  /** Says why, then closes. */
+  dismiss({ code, detail }: Refusal): void {
+    this.sendFrame({ type: 'refused', error: detail });
+    this.close(CLOSE_CODES[code] ?? TRY_AGAIN_LATER, code);
+  }
+}

@@ -1,0 +1,103 @@
+import { LARGE_GROUP, type MeetupId, type ProfileId, SECOND } from '@meetup-eta/core';
+import type { Context } from '../context';
+import type { StatusEvent, Touched } from '../db/events';
+import { refusalFor } from '../failure';
+import { loadMeetup } from '../meetups/load';
+import { sendChanges } from './changes';
+import type { Connection } from './connection';
+import { Snapshot, type Subscriber } from './snapshot';
+
+/** A large group gets two frames a second at most. */
+const GATHER_TIME = SECOND / 2;
+const RETRY_AFTER = SECOND;
+
+/**
+ * This server's subscribers to one meetup. Statuses are passed straight on. Anything else has the
+ * meetup read again, and statuses wait for that, so none reaches someone who has lost access.
+ */
+export class Room {
+  #subscribers: Subscriber[] = [];
+  #statuses: StatusEvent[] | undefined;
+  /** Set while the meetup has to be read again. */
+  #touched: Touched | undefined;
+  #isBusy = false;
+  #isLarge = false;
+
+  constructor(
+    private readonly context: Context,
+    private readonly rooms: Map<MeetupId, Room>,
+    private readonly meetupId: MeetupId,
+  ) {}
+
+  subscribe(connection: Connection, profileId: ProfileId): void {
+    const others = this.#subscribers.filter((each) => each.connection !== connection);
+    // `concat` gives an array no spare room, and there are many of these.
+    if (others.length === this.#subscribers.length)
+      connection.rooms = connection.rooms.concat(this);
+    this.#subscribers = others.concat({ connection, profileId, seesGroup: false, shown: null });
+    this.noteChange([]);
+  }
+
+  unsubscribe(connection: Connection): void {
+    connection.rooms = connection.rooms.filter((room) => room !== this);
+    this.#subscribers = this.#subscribers.filter((each) => each.connection !== connection);
+    if (this.#subscribers.length === 0) this.rooms.delete(this.meetupId);
+  }
+
+  noteStatus(event: StatusEvent): void {
+    if (this.#statuses) this.#statuses.push(event);
+    else this.#statuses = [event];
+  }
+
+  noteChange(touched: Touched): void {
+    const earlier = this.#touched ?? [];
+    this.#touched =
+      earlier === 'everyone' || touched === 'everyone' ? 'everyone' : [...earlier, ...touched];
+  }
+
+  /** Sends what has been noted: now, or as soon as the room is free. */
+  flush(): void {
+    const statuses = this.#statuses;
+    const touched = this.#touched;
+    if (this.#isBusy || !(statuses || touched) || this.#subscribers.length === 0) return;
+    this.#statuses = this.#touched = undefined;
+    if (touched) {
+      void this.#readAgain(touched, statuses ?? []);
+    } else if (statuses) {
+      sendChanges(this.#subscribers, { type: 'changes', meetupId: this.meetupId }, statuses);
+      if (this.#isLarge) this.#rest(GATHER_TIME);
+    }
+  }
+
+  async #readAgain(touched: Touched, statuses: StatusEvent[]): Promise<void> {
+    const { context, meetupId } = this;
+    // Whoever subscribes during the read may have joined after it began, and waits for the next.
+    const audience = new Set(this.#subscribers);
+    this.#isBusy = true;
+    try {
+      const meetup = await loadMeetup(context.storage.db, meetupId);
+      const snapshot = new Snapshot(meetupId, meetup, context.clock.now());
+      const present = this.#subscribers.filter((each) => audience.has(each));
+      for (const gone of snapshot.update(present, touched, statuses)) this.unsubscribe(gone);
+      this.#isLarge = snapshot.groupSize >= LARGE_GROUP;
+    } catch (error) {
+      if (context.stopping.aborted) return;
+      refusalFor(context, error);
+      this.noteChange('everyone');
+      return this.#rest(RETRY_AFTER);
+    }
+    if (this.#isLarge) this.#rest(GATHER_TIME);
+    else this.#resume();
+  }
+
+  /** In real time, like all that paces the network. */
+  #rest(time: number): void {
+    this.#isBusy = true;
+    setTimeout(() => this.#resume(), time).unref();
+  }
+
+  #resume(): void {
+    this.#isBusy = false;
+    this.flush();
+  }
+}

@@ -1,0 +1,51 @@
+import { type ErrorCode, type ErrorDetail, SECOND } from '@meetup-eta/core';
+import type * as z from 'zod';
+
+const MESSAGES: Record<ErrorCode, string> = {
+  invalid_request: 'The request is not valid.',
+  too_soon: 'startsAt must be at least 10 minutes ahead.',
+  too_far: 'startsAt must be at most 90 days ahead.',
+  unauthorized: 'The token is missing, wrong or expired. Get one from POST /tokens.',
+  unknown_identity: 'This server does not know that identity.',
+  not_host: 'Only the host can do that.',
+  not_joined: 'Join the live meetup first.',
+  removed: 'The host removed you from this meetup.',
+  locked: 'This meetup takes no new members.',
+  not_found: 'Not found.',
+  unknown_code: 'No meetup with this code',
+  not_live: 'This meetup is not live yet.',
+  meetup_full: 'This meetup is full.',
+  limit_reached: 'That is more than this server allows.',
+  ended: 'This meetup has ended',
+  too_large: 'The request is too large.',
+  rate_limited: 'Too many requests. Try again later.',
+  internal: 'Something went wrong on the server.',
+  unavailable: 'The server cannot reach its storage. Try again in a moment.',
+};
+
+/** An expected "no", which the caller is told as it is. */
+export class Refusal extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string = MESSAGES[code],
+    readonly retryAfterSeconds?: number,
+  ) {
+    super(message);
+  }
+
+  static rateLimited(wait: number): Refusal {
+    const seconds = Math.ceil(wait / SECOND);
+    return new Refusal('rate_limited', `Too many requests. Try again in ${seconds} s.`, seconds);
+  }
+
+  static invalid({ issues }: z.ZodError): Refusal {
+    const problems = issues
+      .slice(0, 3)
+      .map(({ path, message }) => [path.join('.'), message].filter(Boolean).join(': '));
+    return new Refusal('invalid_request', problems.join('; ').slice(0, 300));
+  }
+
+  get detail(): ErrorDetail {
+    return { code: this.code, message: this.message };
+  }
+}

@@ -1,0 +1,33 @@
+import { readdirSync } from 'node:fs';
+import { basename, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import { build } from 'esbuild';
+
+const ROOT = fileURLToPath(new URL('..', import.meta.url));
+const SOURCE = join(ROOT, 'apps/server/src');
+
+/** Bundles the command as main.js, and each `*.child.ts` beside it. Only native modules stay out. */
+export async function buildServer(outDir: string = join(ROOT, 'dist/server')): Promise<void> {
+  const children = readdirSync(SOURCE, { recursive: true, encoding: 'utf8' }).filter((file) =>
+    file.endsWith('.child.ts'),
+  );
+  await build({
+    entryPoints: ['cli/main.ts', ...children].map((file) => ({
+      in: join(SOURCE, file),
+      out: basename(file, '.ts'),
+    })),
+    outdir: outDir,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    format: 'esm',
+    external: ['better-sqlite3', '@valhallajs/valhallajs'],
+    // Bundled CommonJS packages still call `require` for Node's own modules.
+    banner: {
+      js: "import { createRequire as requireFrom } from 'node:module';\nconst require = requireFrom(import.meta.url);",
+    },
+    logLevel: 'warning',
+  });
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) await buildServer();
