@@ -4,7 +4,7 @@ import { createStore } from 'tinybase';
 import settings from '../../apps/app/build-settings.json';
 import { createPorts } from '../../apps/app/src/platform/ports';
 import { shareFile } from '../../apps/app/src/platform/share';
-import { storage, system } from './phone';
+import { resetPhone, storage, system } from './phone';
 
 const HOME = 'https://meet.example.org';
 const LOOKALIKES = [
@@ -32,7 +32,7 @@ function everyByte() {
     .join('');
 }
 
-afterEach(system.unlock);
+afterEach(resetPhone);
 
 test("one server's secrets, store and files are never read for another", async () => {
   await createPorts(HOME).secrets.write('identity', 'home-secret');

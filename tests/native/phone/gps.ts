@@ -35,6 +35,12 @@ export const gps = {
   },
 
   fail: (code) => runTask({ data: null, error: { code, message: 'kCLErrorDomain' } }),
+
+  reset() {
+    const permission = new SystemPermission();
+    Object.assign(gps, { permission, switchedOn: true, agreesToSwitchOn: true, task: null });
+    lastReading = null;
+  },
 };
 
 function requirePermission() {

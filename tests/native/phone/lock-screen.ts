@@ -5,6 +5,7 @@ export const lockScreen = {
   /** The live views' models, by meetup. */
   views: new Map(),
   issueToken: (token) => module.emit('onToken', token),
+  reset: () => lockScreen.views.clear(),
 };
 
 const module = nativeModule('LiveView', {

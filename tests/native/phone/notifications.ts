@@ -40,6 +40,23 @@ export const notifications = {
     lastResponse = { actionIdentifier, notification: { request } };
     emitter.emit('onDidReceiveNotificationResponse', lastResponse);
   },
+
+  /** Delivers what is scheduled up to now. */
+  async fireAlarms() {
+    for (const [id, request] of [...notifications.scheduled]) {
+      if (request.trigger.timestamp > Date.now()) continue;
+      notifications.scheduled.delete(id);
+      await notifications.deliver(request);
+    }
+  },
+
+  reset() {
+    const permission = new SystemPermission();
+    Object.assign(notifications, { permission, exactAlarms: true, deviceToken: null, rings: 0 });
+    notifications.scheduled.clear();
+    notifications.shown.clear();
+    lastResponse = null;
+  },
 };
 
 const handler = nativeModule('ExpoNotificationsHandlerModule', {

@@ -10,6 +10,7 @@ import { nativeModule } from './native-module';
 export const storage = {
   folder: fs.mkdtempSync(join(tmpdir(), 'phone-')),
   keychain: new Map(),
+  reset: () => storage.keychain.clear(),
 };
 
 afterAll(() => fs.rmSync(storage.folder, { recursive: true, force: true }));

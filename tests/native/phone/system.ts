@@ -1,4 +1,4 @@
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { nativeModule } from './native-module';
 
 const appStateListeners = new Set();
@@ -32,6 +32,17 @@ export const system = {
   },
   openLink(url) {
     for (const listener of [...linkListeners]) listener({ url });
+  },
+  /** For what is decided as the code runs. Files are always those for iOS. */
+  runAs(OS) {
+    Platform.OS = OS;
+    require('expo-modules-core').Platform.OS = OS;
+  },
+  reset() {
+    system.runAs('ios');
+    Object.assign(system, { timeZone: 'UTC', launchLink: null, clipboard: '' });
+    Object.assign(system, { toasts: [], haptics: [], sharedFiles: [] });
+    AppState.currentState = 'active';
   },
 };
 

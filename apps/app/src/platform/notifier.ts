@@ -31,14 +31,15 @@ const prepared = Promise.all([
   ]),
 ]);
 
-// While the app is open the inbox raises every notice, so a pushed one would be its double.
+// Decides for alerts that come while the app is open. The inbox may have raised a pushed one already.
 Notifications.setNotificationHandler({
-  async handleNotification({ request: { trigger } }) {
-    const isLocal = !(trigger && 'type' in trigger && trigger.type === 'push');
+  async handleNotification({ request: { identifier, trigger } }) {
+    const isPushed = trigger && 'type' in trigger && trigger.type === 'push';
+    const isNew = !(isPushed && (await isShowing(identifier)));
     return {
-      shouldShowBanner: isLocal,
-      shouldShowList: isLocal,
-      shouldPlaySound: isLocal,
+      shouldShowBanner: isNew,
+      shouldShowList: isNew,
+      shouldPlaySound: isNew,
       shouldSetBadge: false,
     };
   },
