@@ -23,9 +23,9 @@ export interface SearchState {
   query: string;
   /** While `searching`, the rest still belongs to the query before. */
   status: 'idle' | 'searching' | 'done';
-  /** Best first. A pasted link, plus code or pair of coordinates gives its one spot. */
+  /** Best first. A pasted link, plus code or pair of coordinates gives its spot. */
   results: Suggestion[];
-  /** Whether the one result is a pasted spot. */
+  /** Whether the results are a pasted spot. A short plus code gives one for each town of the name. */
   isPasted: boolean;
   /** Why pasted text gave no spot. */
   problem: PasteProblem | null;

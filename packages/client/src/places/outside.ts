@@ -1,5 +1,5 @@
 import { systemClock } from '@meetup-eta/core';
-import { addressLine, isTwin, type Place, streetAddress } from '@meetup-eta/travel/places';
+import { addressLine, type Place, streetAddress, withoutTwins } from '@meetup-eta/travel/places';
 import * as z from 'zod';
 import { PATIENCE, withDeadline } from '../network/deadline';
 import type { Network } from '../ports';
@@ -37,10 +37,9 @@ export async function askPhoton(network: Network, base: string, words: string): 
     return response.json();
   };
   const { features } = answer.parse(await withDeadline(systemClock, PATIENCE, ask()));
-  return features
-    .slice(0, MAX_RESULTS)
-    .flatMap((found) => (found && placeOf(found)) ?? [])
-    .filter((place, row, places) => places.findIndex((other) => isTwin(place, other)) === row);
+  return withoutTwins(
+    features.slice(0, MAX_RESULTS).flatMap((found) => (found && placeOf(found)) ?? []),
+  );
 }
 
 function placeOf({ geometry, properties }: z.output<typeof feature>): Place | null {

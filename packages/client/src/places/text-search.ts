@@ -1,5 +1,5 @@
 import { type Cancel, systemClock } from '@meetup-eta/core';
-import { kindOf, type LookUp, lookUp } from '@meetup-eta/travel/places';
+import { kindOf, type LookUp, lookUp, placesIn } from '@meetup-eta/travel/places';
 import type { Client } from '../client';
 import type { OnlineSearch, SearchState, ShortLink, Suggestion } from './finder-state';
 import { askPhoton, canOpenShortLinks, expandShortLink } from './outside';
@@ -46,7 +46,7 @@ export class TextSearch {
       query: this.#query,
       status: isPending ? 'searching' : found ? 'done' : 'idle',
       results,
-      isPasted: found?.kind === 'spot',
+      isPasted: found?.kind === 'spots',
       problem: found?.kind === 'problem' && !this.#awaitsLibrary() ? found.problem : null,
       noVenueMatches:
         found?.kind === 'matches' &&
@@ -73,9 +73,7 @@ export class TextSearch {
     if (this.#stopWaiting || !this.#query.trim()) return;
     const found = lookUp(this.library.indexes, this.#query);
     this.#answer.found = found;
-    if (found.kind === 'spot') this.#answer.results = [suggestionOf(found.place, 0)];
-    else if (found.kind === 'problem') this.#answer.results = [];
-    else this.#answer.results = found.matches.map(({ place }, row) => suggestionOf(place, row));
+    this.#answer.results = placesIn(found).map(suggestionOf);
   }
 
   async searchOnline(): Promise<void> {

@@ -1,5 +1,5 @@
 export { readBundledPlaces } from './bundled-places';
-export { type LookUp, lookUp } from './look-up';
+export { type LookUp, lookUp, placesIn } from './look-up';
 export { findNearby, type Nearby } from './nearby';
 export type { PasteProblem } from './paste/pasted';
 export * from './place';
@@ -9,4 +9,4 @@ export { houseNumbersIn, streetAddress } from './search/house-numbers';
 export { PlaceIndex } from './search/place-index';
 export { wordsOf } from './search/words';
 export * from './slices';
-export { isTwin } from './twins';
+export { withoutTwins } from './twins';

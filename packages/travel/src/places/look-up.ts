@@ -1,39 +1,44 @@
 import { type Destination, tidyText } from '@meetup-eta/core';
-import { onlyOne, type Pasted, problem } from './paste/pasted';
+import type { Pasted } from './paste/pasted';
 import { completePlusCode } from './paste/plus-codes';
 import { readPasted } from './paste/read-pasted';
-import type { Place } from './place';
+import { addressLine, type Place } from './place';
 import { kindOf } from './place-kind';
 import type { PlaceIndex } from './search/place-index';
 import { type Match, search } from './search/search';
 import { wordsOf } from './search/words';
+import { withoutTwins } from './twins';
 
 export type LookUp =
   /** `words` are what was searched for: the text itself, or the name in a link. */
   | { kind: 'matches'; matches: Match[]; words: string }
-  | { kind: 'spot'; place: Place }
+  /** One, unless a short plus code's town could be any of several. */
+  | { kind: 'spots'; places: Place[] }
   | Extract<Pasted, { kind: 'problem' }>;
 
 const MAX_MATCHES = 12;
 
 /** All that typed or pasted text can mean without asking anyone. */
 export function lookUp(indexes: readonly PlaceIndex[], text: string): LookUp {
-  return resolve(indexes, readPasted(text) ?? { kind: 'name', name: text });
-}
-
-function resolve(indexes: readonly PlaceIndex[], pasted: Pasted): LookUp {
+  const pasted = readPasted(text) ?? { kind: 'name', name: text };
   switch (pasted.kind) {
     case 'name': {
       const matches = search(indexes, pasted.name, MAX_MATCHES);
       return { kind: 'matches', matches, words: tidyText(pasted.name) };
     }
     case 'spot':
-      return { kind: 'spot', place: pinAt(pasted.spot, tidyText(pasted.name ?? '')) };
+      return { kind: 'spots', places: [pinAt(pasted.spot, tidyText(pasted.name ?? ''))] };
     case 'shortPlusCode':
-      return resolve(indexes, completeNearTown(indexes, pasted.code, pasted.towns));
+      return completeNearTown(indexes, pasted.code, pasted.towns);
     case 'problem':
       return pasted;
   }
+}
+
+/** What the picker lists for it, best first. */
+export function placesIn(found: LookUp): Place[] {
+  if (found.kind === 'matches') return found.matches.map(({ place }) => place);
+  return found.kind === 'spots' ? found.places : [];
 }
 
 function pinAt(spot: Destination, name: string): Place {
@@ -42,20 +47,23 @@ function pinAt(spot: Destination, name: string): Place {
   return { name: name || coordinates, address, ...spot, category: 'place', type: 'pin' };
 }
 
-/** A short code repeats every 100 km or so, so the wrong Portland would give a wrong spot. */
+/** A short code repeats every 100 km or so. With two Portlands, each gives a spot to choose from. */
 function completeNearTown(
   indexes: readonly PlaceIndex[],
   code: string,
   readings: string[],
-): Pasted {
+): LookUp {
   for (const reading of readings) {
-    const towns = search(indexes, reading, MAX_MATCHES)
+    const pins = search(indexes, reading, MAX_MATCHES)
       .map(({ place }) => place)
-      .filter((place) => kindOf(place) === 'town' && isNamedBy(reading, place));
-    const found = onlyOne(towns.map((town) => completePlusCode(code, town)));
-    if (found) return found.kind === 'spot' ? found : problem('needsTown');
+      .filter((place) => kindOf(place) === 'town' && isNamedBy(reading, place))
+      .map((town) => ({
+        ...pinAt(completePlusCode(code, town), code),
+        address: addressLine(town.name, town.address),
+      }));
+    if (pins.length > 0) return { kind: 'spots', places: withoutTwins(pins) };
   }
-  return problem('needsTown');
+  return { kind: 'problem', problem: 'needsTown' };
 }
 
 /** Search forgives typos and finds longer names. A reference point allows neither. */

@@ -19,3 +19,7 @@ export function isTwin(one: Place, other: Place): boolean {
   const kind = kindOf(one);
   return kind === kindOf(other) && getDistance(one, other) <= (SPREAD[kind] ?? USUAL_SPREAD);
 }
+
+export function withoutTwins(places: Place[]): Place[] {
+  return places.filter((place, row) => places.findIndex((other) => isTwin(place, other)) === row);
+}

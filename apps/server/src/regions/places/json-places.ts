@@ -83,7 +83,7 @@ function readPlace(entry: unknown, where: string): Place | null {
   for (const [typed, value] of Object.entries(entry ?? {})) {
     const plain = typed.toLowerCase().replace(/[\s_-]/g, '');
     const key = KEY_SPELLINGS.get(plain) ?? plain;
-    if (value === null || String(value).trim() === '') continue;
+    if (value === null || (typeof value === 'string' && !value.trim())) continue;
     if (fields.has(key)) throw new SourceError(`${where} gives "${key}" twice.`);
     fields.set(key, value);
   }
@@ -105,10 +105,12 @@ function townIn(place: Place): string | undefined {
 }
 
 function explained(error: unknown, name: string, count: number): unknown {
-  if (error instanceof SourceError || !(error instanceof Error) || 'syscall' in error) return error;
-  if ('code' in error && error.code === 'ERR_ENCODING_INVALID_ENCODED_DATA') {
+  const { code, message } = error as NodeJS.ErrnoException;
+  if (code === 'ERR_ENCODING_INVALID_ENCODED_DATA') {
     return new SourceError(`${name} is not in UTF-8. Save it again with that encoding.`);
   }
+  // The parser's errors have no code. A full disk's has.
+  if (code || error instanceof SourceError) return error;
   const where = count > 0 ? ` after place ${count}` : '';
-  return new SourceError(`${name} is not valid JSON${where}: ${error.message}`);
+  return new SourceError(`${name} is not valid JSON${where}: ${message}`);
 }

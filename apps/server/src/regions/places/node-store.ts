@@ -1,5 +1,5 @@
 import type { Database, Statement } from 'better-sqlite3';
-import type { OsmNode } from './pbf-blocks';
+import type { OsmNode } from '../osm/osm-element';
 
 export type Point = [lon: number, lat: number];
 

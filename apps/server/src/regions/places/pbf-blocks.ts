@@ -3,33 +3,10 @@ import { stat } from 'node:fs/promises';
 import { basename } from 'node:path';
 import { finished } from 'node:stream/promises';
 import { OSMTransform } from 'osm-pbf-parser-node';
+import type { OsmElement } from '../osm/osm-element';
 import { SourceError } from './source-error';
 
-export type Tags = Partial<Record<string, string>>;
-
-export interface OsmNode {
-  type: 'node';
-  id: number;
-  lat: number;
-  lon: number;
-  tags?: Tags;
-}
-
-interface OsmWay {
-  type: 'way';
-  id: number;
-  refs: number[];
-  tags?: Tags;
-}
-
-interface OsmRelation {
-  type: 'relation';
-  members: { type: string; ref: number }[];
-  tags?: Tags;
-}
-
-/** The file's header is the one without a type. */
-type OsmElement = OsmNode | OsmWay | OsmRelation | { type?: undefined };
+export type Tags = NonNullable<OsmElement['tags']>;
 
 /** Every extract has this among its first bytes. */
 const SIGNATURE = 'OSMHeader';
@@ -50,12 +27,15 @@ export async function* readBlocks(
   // Fed by hand: the parser throws on damage, which inside a pipe would end the process.
   for await (const chunk of createReadStream(source) as AsyncIterable<Buffer>) {
     if (done === 0) checkSignature(name, chunk);
+    const blocks: OsmElement[][] = [];
     try {
       parser.write(chunk);
+      for (let block = parser.read(); block; block = parser.read()) blocks.push(block);
     } catch (cause) {
       throw damaged(cause);
     }
-    for (let block = parser.read(); block; block = parser.read()) yield block;
+    // The file's header comes as an element without a type.
+    yield* blocks.filter(([first]) => first?.type);
     done += chunk.length;
     onProgress(done / size);
   }

@@ -4,7 +4,7 @@ import { onlyOne, type Pasted, problem, spotAt } from './pasted';
 const FRACTION = String.raw`(?:[.,]\d+)?`;
 const DEGREES = String.raw`\d{1,3}${FRACTION}`;
 const SIXTIETHS = String.raw`\d{1,2}${FRACTION}(?!\d)`;
-const SIGN = '(?:[-+] ?)?';
+const SIGN = '[-+]?';
 const HEMISPHERE = '[NSEWO]';
 const BETWEEN = '(?: ?[,;/|] ?| )';
 /** Not in the middle of a word or a number. */
@@ -28,12 +28,11 @@ const LETTERED_PAIRS = LETTERED_ANGLES.flatMap((angle) => [
   pairOf(`${SIGN}${angle} ?${HEMISPHERE}`, `${BETWEEN}?`),
   pairOf(`${HEMISPHERE} ?${SIGN}${angle}`, `${BETWEEN}?`),
 ]);
-const signed = '[-+]?';
 /** Three decimals tell coordinates in a message from times and prices. */
 const UNLETTERED_PAIRS = [
-  pairOf(`${signed}${MARKED_ANGLE}`, BETWEEN),
-  pairOf(String.raw`${signed}\d{1,3}\.\d{3,}`, BETWEEN),
-  pairOf(String.raw`${signed}\d{1,3},\d{3,}`, BETWEEN),
+  pairOf(`${SIGN}${MARKED_ANGLE}`, BETWEEN),
+  pairOf(String.raw`${SIGN}\d{1,3}\.\d{3,}`, BETWEEN),
+  pairOf(String.raw`${SIGN}\d{1,3},\d{3,}`, BETWEEN),
 ];
 /** Standing alone, rougher numbers count too. A third one is a height. */
 const WHOLE_PAIRS = [
@@ -42,6 +41,9 @@ const WHOLE_PAIRS = [
   String.raw`(${SIGN}\d+(?:,\d+)?)(?: ?[;/|] ?|, | )(${SIGN}\d+(?:,\d+)?)`,
   String.raw`(${SIGN}\d+\.\d+) ?, ?(${SIGN}\d+\.\d+) ?, ?-?\d+(?:\.\d+)?[zm]?`,
 ].map((pair) => new RegExp(String.raw`^[(\["@ ]*${pair}[)\]". ]*$`));
+
+/** After a word it is punctuation. Elsewhere it may as well be a minus as a bullet. */
+const LOOSE_DASH = /(?:^|[\d,;:=(] ?)- \d{1,3}[.,]\d{3}/;
 
 function labelled(label: string): RegExp {
   const value = `${SIGN}(?:${MARKED_ANGLE}|${DEGREES})(?: ?${HEMISPHERE})?`;
@@ -53,6 +55,8 @@ const LONGITUDE = labelled('longitude|long|lon|lng');
 /** A pair of coordinates, alone or in a message. Null if the text has none. */
 export function readCoordinates(original: string): Pasted | null {
   const text = respell(original);
+  if (!/\d\D+\d/.test(text)) return null;
+  if (LOOSE_DASH.test(text)) return problem('ambiguous');
   return readLabelled(text) ?? readWhole(text) ?? readInMessage(text);
 }
 

@@ -59,7 +59,7 @@ function readGoogle(url: URL): Pasted | null {
   }
   const pin = pair(last(`!3d(${NUMBER})!4d(${NUMBER})`)?.join());
   const label = target(get('query') ?? get('q') ?? (view?.startsWith('@') ? null : stops[0]));
-  if (pin?.kind === 'spot') return named(pin, label?.kind === 'name' ? label : null);
+  if (pin) return named(pin, label?.kind === 'name' ? label : null);
   if (view === 'place') return named(centre, label);
   return label ?? centre ?? pair(get('ll') ?? get('center') ?? get('viewpoint'));
 }

@@ -11,7 +11,7 @@ export type PasteProblem =
   /** The link holds no coordinates until it is opened. */
   | 'shortLink'
   | 'invalidPlusCode'
-  /** A short plus code whose town is missing, unknown, or one of several of that name. */
+  /** A short plus code whose town is missing or unknown. */
   | 'needsTown'
   | 'tooLong';
 
@@ -30,12 +30,12 @@ export function problem(problem: PasteProblem): Pasted {
 export function spotAt(lat: number, lon: number, name: string | null = null): Pasted {
   const isOnEarth = Math.abs(lat) <= 90 && Math.abs(lon) <= 180;
   return isOnEarth
-    ? { kind: 'spot', spot: { lat: toCentimetres(lat), lon: toCentimetres(lon) }, name }
+    ? { kind: 'spot', spot: toCentimetres({ lat, lon }), name }
     : problem('outOfRange');
 }
 
-function toCentimetres(degrees: number): number {
-  return Math.round(degrees * 1e7) / 1e7 || 0;
+export function toCentimetres({ lat, lon }: Destination): Destination {
+  return { lat: Math.round(lat * 1e7) / 1e7 || 0, lon: Math.round(lon * 1e7) / 1e7 || 0 };
 }
 
 /** What a message means that points at a place several times. A spot outranks whatever else it has. */

@@ -1,5 +1,5 @@
 import type { Destination } from '@meetup-eta/core';
-import { onlyOne, type Pasted, problem, spotAt } from './pasted';
+import { onlyOne, type Pasted, problem, spotAt, toCentimetres } from './pasted';
 
 const DIGITS = '23456789CFGHJMPQRVWX';
 const CODE = new RegExp(
@@ -31,14 +31,14 @@ export function readPlusCode(original: string): Pasted | null {
 }
 
 /** The spot nearest to `town` that a short code can mean. */
-export function completePlusCode(code: string, town: Destination): Pasted {
+export function completePlusCode(code: string, town: Destination): Destination {
   const missing = FULL_LENGTH - code.indexOf('+');
   const period = BASE ** (2 - missing / 2);
   const first = centreOf(DIGITS.charAt(0).repeat(missing) + code);
   const nearest = (from: number, to: number): number =>
     from + period * Math.round((to - from) / period);
   const lon = nearest(first.lon, town.lon);
-  return spotAt(nearest(first.lat, town.lat), ((lon + 540) % 360) - 180);
+  return toCentimetres({ lat: nearest(first.lat, town.lat), lon: ((lon + 540) % 360) - 180 });
 }
 
 function centreOf(code: string): Destination {

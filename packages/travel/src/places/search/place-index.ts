@@ -8,6 +8,7 @@ const PENALTY = {
   /** The words are all there, but not as the start of the name. */
   scattered: 2.5,
   wordNotTyped: 0.4,
+  letterNotTyped: 0.2,
   wordInAddress: 0.5,
   alias: 0.5,
   filler: 1,
@@ -15,6 +16,7 @@ const PENALTY = {
   obscurity: 0.17,
 } as const;
 
+const MAX_LETTERS_COUNTED = 6;
 const PLACES_PER_STEP = 50;
 
 export type OnMatch = (place: Place, cost: number) => void;
@@ -23,6 +25,7 @@ export type OnMatch = (place: Place, cost: number) => void;
 interface Label {
   place: Place;
   wordCount: number;
+  letterCount: number;
   penalty: number;
 }
 
@@ -71,8 +74,10 @@ export class PlaceIndex {
   #add(place: Place, name: string, penalty: number, addressLists: number[][]): void {
     const words = wordsOf(name);
     if (words.length === 0) return;
-    const id = this.#labels.push({ place, wordCount: words.length, penalty }) - 1;
-    this.#wholeNames.idsOf(words.join('')).push(id);
+    const letters = words.join('');
+    const id = this.#labels.length;
+    this.#labels.push({ place, wordCount: words.length, letterCount: letters.length, penalty });
+    this.#wholeNames.idsOf(letters).push(id);
     for (const word of words) {
       this.#nameWords.idsOf(word).push(id);
       for (const inner of innerWordsOf(word)) this.#nameWords.idsOf(inner).push(id);
@@ -82,10 +87,12 @@ export class PlaceIndex {
 
   /** Reports each place that has all the words, in no order and perhaps more than once. */
   match(words: string[], onMatch: OnMatch): void {
-    this.#wholeNames.match(words.join(''), (ids, cost) => {
+    const letters = words.join('');
+    this.#wholeNames.match(letters, (ids, cost) => {
       for (let at = 0; at < ids.length; at++) {
-        const { place, penalty } = this.#labels[ids[at] as number] as Label;
-        onMatch(place, cost - COST.exact + penalty);
+        const { place, letterCount, penalty } = this.#labels[ids[at] as number] as Label;
+        const rest = Math.min(Math.abs(letterCount - letters.length), MAX_LETTERS_COUNTED);
+        onMatch(place, cost - COST.exact + penalty + rest * PENALTY.letterNotTyped);
       }
     });
     const candidates: number[] = [];

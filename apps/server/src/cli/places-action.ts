@@ -1,0 +1,70 @@
+import { readFile } from 'node:fs/promises';
+import {
+  atOnce,
+  lookUp,
+  type PasteProblem,
+  type Place,
+  PlaceIndex,
+  placesIn,
+  readBundledPlaces,
+  readPlacePack,
+  recordOf,
+} from '@meetup-eta/travel/places';
+import { createLog } from '../log';
+import { openRegions } from '../regions';
+import { readSettings } from '../settings';
+import { SetupError } from '../setup-error';
+
+/** `dist/places.json`, as seen from this source file or from its bundle in `dist/server`. */
+const BUNDLED_PLACES = new URL(
+  import.meta.url.endsWith('.ts') ? '../../../../dist/places.json' : '../places.json',
+  import.meta.url,
+);
+
+const PROBLEMS: Record<PasteProblem, string> = {
+  outOfRange: 'Those coordinates are out of range. Latitude comes first, and goes up to 90.',
+  ambiguous: 'Those numbers can be read in more than one way. Write them as 48.1372, 11.5756.',
+  severalPlaces: 'That text points at more than one place. Give one.',
+  noPlaceInLink: 'That link holds no place. Give a map link, coordinates or a plus code.',
+  shortLink: 'A short link holds no coordinates. Open it, and give the address it leads to.',
+  invalidPlusCode: 'That plus code is not valid.',
+  needsTown: 'A short plus code needs a known town after it, as in "V75V+8Q Paris".',
+  tooLong: 'That text is too long.',
+};
+
+export async function printPlaces(text: string): Promise<void> {
+  const lists = [...(await regionPlaces()), await bundledPlaces()];
+  const indexes = lists.map((places) => atOnce(PlaceIndex.build(places)));
+  const found = lookUp(indexes, text);
+  if (found.kind === 'problem') throw new SetupError(PROBLEMS[found.problem]);
+  const places = placesIn(found);
+  if (places.length === 0) console.error('No place matches.');
+  for (const place of places) console.log(JSON.stringify(recordOf(place)));
+}
+
+async function regionPlaces(): Promise<Place[][]> {
+  const { DATA_DIR: dataDir } = readSettings(process.env);
+  const regions = openRegions({ dataDir, log: createLog('silent') });
+  const lists: Place[][] = [];
+  try {
+    for (const { id, region } of regions.areas()) {
+      try {
+        const pack = await regions.placePack(id);
+        if (pack) lists.push(atOnce(readPlacePack(pack)).places);
+      } catch (cause) {
+        throw new SetupError(`The places of ${region} cannot be read. Add it again.`, { cause });
+      }
+    }
+    return lists;
+  } finally {
+    await regions.close();
+  }
+}
+
+async function bundledPlaces(): Promise<Place[]> {
+  try {
+    return atOnce(readBundledPlaces(JSON.parse(await readFile(BUNDLED_PLACES, 'utf8'))));
+  } catch (cause) {
+    throw new SetupError('The bundled places cannot be read. Run "npm run build".', { cause });
+  }
+}
