@@ -1,0 +1,102 @@
+import { calendarModel, type Day } from '@meetup-eta/client/planning';
+import { words } from '@meetup-eta/wording';
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Plus from 'lucide-react-native/icons/plus';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useModel } from '../../client-context';
+import { Button } from '../../ui/button';
+import { ListCard, Section } from '../../ui/card';
+import { IconButton } from '../../ui/icon-button';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import { firstWeekday } from './first-weekday';
+import { MonthGrid } from './month-grid';
+import { PlanRow } from './plan-row';
+
+export function CalendarScreen(): ReactElement {
+  const navigation = useNavigation();
+  const [chosen, choose] = useState<Day | null>(null);
+  const model = useModel((client) =>
+    calendarModel(client, chosen, firstWeekday(client.formats().locale)),
+  );
+  const { selected, nextPlan } = model;
+
+  return (
+    <Screen
+      title={words.common.calendar}
+      actions={
+        <>
+          {!selected.isToday && (
+            <Button
+              kind="plain"
+              compact
+              label={words.calendar.today}
+              onPress={() => choose(null)}
+            />
+          )}
+          <IconButton
+            icon={Plus}
+            label={words.calendar.create}
+            onPress={() => navigation.navigate('Create')}
+          />
+        </>
+      }
+    >
+      <View style={styles.month}>
+        <Text variant="heading" heading={2} aria-live="polite" style={styles.monthName}>
+          {model.month}
+        </Text>
+        <IconButton
+          icon={ChevronLeft}
+          label={words.calendar.previousMonth}
+          onPress={() => choose(model.previousMonth)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label={words.calendar.nextMonth}
+          onPress={() => choose(model.nextMonth)}
+        />
+      </View>
+      <MonthGrid model={model} onSelect={choose} />
+      <Section title={selected.title}>
+        <ListCard>
+          {selected.plans.map((plan) => (
+            <PlanRow
+              key={plan.id}
+              plan={plan}
+              onPress={() => navigation.navigate('Meetup', { meetupId: plan.id })}
+            />
+          ))}
+          {selected.plans.length === 0 && (
+            <ListRow color="muted" title={words.calendar.nothingPlanned} />
+          )}
+          {selected.plans.length === 0 && nextPlan && (
+            <ListRow
+              chevron
+              icon={CalendarClock}
+              title={words.calendar.nextPlan}
+              subtitle={nextPlan.when}
+              onPress={() => choose(nextPlan.day)}
+            />
+          )}
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -space.md,
+    marginBottom: -space.sm,
+  },
+  monthName: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import { newMeetupId } from '@meetup-eta/client';
+import { createFrom, draftAgain, newDraft } from '@meetup-eta/client/planning';
+import { type ReactElement, useState } from 'react';
+import { useClient } from '../../client-context';
+import type { ScreenProps } from '../../navigation/routes';
+import { DestinationPicker } from '../picker/destination-picker';
+import { PlanForm } from './plan-form';
+
+/** Asks where first, since that is all that a meetup needs. */
+export function CreateScreen({ navigation, route }: ScreenProps<'Create'>): ReactElement {
+  const client = useClient();
+  const [meetupId] = useState(newMeetupId);
+  const [initial, setInitial] = useState(() => {
+    const pastId = route.params?.planAgainFrom;
+    const past = pastId && client.meetups.get(pastId);
+    return past && draftAgain(past.meetup, client.now());
+  });
+
+  if (!initial) {
+    return <DestinationPicker onPick={(place) => setInitial(newDraft(place, client.now()))} />;
+  }
+  return (
+    <PlanForm
+      initial={initial}
+      onSubmit={(draft) => createFrom(client, draft, meetupId)}
+      onDone={() => navigation.replace('Share', { meetupId })}
+    />
+  );
+}

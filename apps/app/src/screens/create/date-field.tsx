@@ -1,0 +1,30 @@
+import { type Day, dayAt, midnightOf } from '@meetup-eta/client/planning';
+import { HOUR } from '@meetup-eta/core';
+import type { ReactElement } from 'react';
+import { Labelled } from './labelled';
+import { SystemPicker } from './system-picker';
+
+interface DateFieldProps {
+  label: string;
+  value: Day;
+  first: Day;
+  last: Day;
+  invalid?: boolean;
+  onChange: (value: Day) => void;
+}
+
+export function DateField({ value, first, last, onChange, ...rest }: DateFieldProps): ReactElement {
+  const noonOf = (day: Day): number => midnightOf(day) + 12 * HOUR;
+  return (
+    <Labelled label={rest.label}>
+      <SystemPicker
+        {...rest}
+        mode="date"
+        value={noonOf(value)}
+        min={noonOf(first)}
+        max={noonOf(last)}
+        onChange={(picked) => onChange(dayAt(picked))}
+      />
+    </Labelled>
+  );
+}

@@ -1,0 +1,73 @@
+import {
+  type Draft,
+  hasChanged,
+  type PickedPlace,
+  pinView,
+  withPlace,
+} from '@meetup-eta/client/planning';
+import type { Meetup } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { useAction } from '../../use-action';
+import { PinStep } from '../map/pin-step';
+import { DestinationPicker } from '../picker/destination-picker';
+import { DetailsStep } from './details-step';
+import { LeaveGuard } from './leave-guard';
+
+interface PlanFormProps {
+  initial: Draft;
+  /** The meetup that is being edited. */
+  editing?: Meetup;
+  onSubmit: (draft: Draft) => Promise<void>;
+  /** Leaves the screen, once there is nothing left to lose. */
+  onDone: () => void;
+}
+
+/** The one form behind Create and Edit. The picker and the map cover it for a step. */
+export function PlanForm({ initial, editing, onSubmit, onDone }: PlanFormProps): ReactElement {
+  const [draft, setDraft] = useState(initial);
+  const [step, setStep] = useState<'details' | 'picker' | 'pin'>('details');
+  const [isSaved, setSaved] = useState(false);
+  const submit = useAction(async () => {
+    await onSubmit(draft);
+    setSaved(true);
+  });
+
+  // After a render, so that the guard has stood down.
+  const leave = useEffectEvent(onDone);
+  useEffect(() => {
+    if (isSaved) leave();
+  }, [isSaved]);
+
+  const closeStep = (): void => setStep('details');
+  const pick = (place: PickedPlace): void => {
+    setDraft(withPlace(draft, place));
+    closeStep();
+  };
+
+  return (
+    <>
+      {step === 'details' && (
+        <DetailsStep
+          draft={draft}
+          editing={editing}
+          submit={submit}
+          onChange={(changes) => {
+            setDraft((current) => ({ ...current, ...changes }));
+            submit.clearFailure();
+          }}
+          onOpen={setStep}
+        />
+      )}
+      {step === 'picker' && <DestinationPicker onPick={pick} />}
+      {step === 'pin' && (
+        <PinStep view={pinView(draft.place)} from={draft.place} onPick={pick} onBack={closeStep} />
+      )}
+      <LeaveGuard
+        hasUnsaved={!isSaved && hasChanged(initial, draft)}
+        question={editing ? words.plan.discardChanges : words.plan.discardMeetup}
+        closeStep={step === 'details' || isSaved ? undefined : closeStep}
+      />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { draftOf, saveChanges, whyNotEditable } from '@meetup-eta/client/planning';
+import { words } from '@meetup-eta/wording';
+import { type ReactElement, useState } from 'react';
+import { useClient, useModel } from '../../client-context';
+import type { ScreenProps } from '../../navigation/routes';
+import { Screen } from '../../ui/screen';
+import { ErrorState } from '../../ui/states';
+import { PlanForm } from '../create/plan-form';
+
+export function EditScreen({ navigation, route }: ScreenProps<'Edit'>): ReactElement {
+  const { meetupId } = route.params;
+  const client = useClient();
+  const view = useModel(({ meetups }) => meetups.get(meetupId));
+  // Changes count from the meetup as it was opened, and an open form stays, whatever happens to it.
+  const [opened] = useState(() =>
+    view && !whyNotEditable(view) ? draftOf(view.meetup, client.now()) : null,
+  );
+
+  if (!opened || !view) {
+    return (
+      <Screen>
+        <ErrorState heading={1} title={words.plan.cannotEdit} message={whyNotEditable(view)} />
+      </Screen>
+    );
+  }
+  return (
+    <PlanForm
+      initial={opened}
+      editing={view.meetup}
+      onSubmit={(draft) => saveChanges(client, meetupId, opened, draft)}
+      onDone={() => navigation.popTo('Meetup', { meetupId })}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import { MAP_ZOOM } from '@meetup-eta/client/planning';
+import { destinationOf, type Meetup } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import Lock from 'lucide-react-native/icons/lock';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactElement } from 'react';
+import { Button } from '../../ui/button';
+import { Footnote } from '../../ui/footnote';
+import { Sheet } from '../../ui/sheet';
+import { openDirections } from './directions';
+import { PlaceMap } from './place-map';
+
+interface DestinationMapSheetProps {
+  meetup: Meetup;
+  onClose: () => void;
+}
+
+export function DestinationMapSheet({ meetup, onClose }: DestinationMapSheetProps): ReactElement {
+  const { destName, destAddress, destLat, destLon } = meetup;
+  return (
+    <Sheet title={destName} message={destAddress ?? undefined} onClose={onClose}>
+      <PlaceMap
+        // A moved destination is another map, and another thing to tell a third party.
+        key={`${destLat},${destLon}`}
+        label={words.map.of(destName)}
+        view={{ center: destinationOf(meetup), zoom: MAP_ZOOM.spot }}
+      />
+      <Button
+        icon={Navigation}
+        label={words.map.directions}
+        onPress={() => openDirections(meetup)}
+      />
+      <Footnote icon={Lock} text={words.map.directionsExplained} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,5 @@
+import type { PickedPlace } from '@meetup-eta/client/planning';
+
+export interface PickingProps {
+  onPick: (place: PickedPlace) => void;
+}

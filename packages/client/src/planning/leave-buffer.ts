@@ -1,0 +1,10 @@
+import { LEAVE_BUFFER_MINUTES } from '../storage/preferences';
+
+/** Typed minutes, or null unless they are a whole number within the limits. */
+export function readLeaveBuffer(typed: string): number | null {
+  const digits = typed.normalize('NFKC').trim();
+  const minutes = /^\d+$/.test(digits) ? Number(digits) : Number.NaN;
+  return minutes >= LEAVE_BUFFER_MINUTES.min && minutes <= LEAVE_BUFFER_MINUTES.max
+    ? minutes
+    : null;
+}
