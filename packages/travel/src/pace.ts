@@ -2,8 +2,8 @@ import { type Instant, SECOND } from '@meetup-eta/core';
 
 /** How much faster or slower than the router a traveller is ever taken to be. */
 const FACTOR = { min: 0.8, max: 2 } as const;
-/** The router counts as this many seconds of evidence, so the first streets decide little. */
-const PRIOR_SECONDS = 90;
+/** The router counts as evidence too, and for more the longer the rest of the trip is. */
+const PRIOR = { seconds: 20, shareOfRest: 0.15 } as const;
 /** Evidence fades over this much progress: a jam that is long behind says little of the rest. */
 const MEMORY_SECONDS = 1200;
 /** Lights and junctions explain a difference this small. */
@@ -32,7 +32,7 @@ export class Pace {
     if (this.mark && at > this.mark.at) {
       const progress = this.mark.routedSeconds - routedSeconds;
       if (progress > -SETBACK_SECONDS && progress < STEP_SECONDS) return;
-      if (progress > 0) this.learn((at - this.mark.at) / SECOND, progress);
+      if (progress > 0) this.learn((at - this.mark.at) / SECOND, progress, routedSeconds);
     }
     this.mark = { at, routedSeconds };
   }
@@ -41,13 +41,14 @@ export class Pace {
     return routedSeconds * this.factor;
   }
 
-  private learn(elapsed: number, progress: number): void {
+  private learn(elapsed: number, progress: number, rest: number): void {
     const expected = Math.min(progress, elapsed * STEP_LIMIT + STEP_SECONDS);
     const fade = Math.exp(-expected / MEMORY_SECONDS);
     this.taken = this.taken * fade + Math.min(elapsed, progress * STEP_LIMIT);
     this.expected = this.expected * fade + expected;
 
-    const excess = (this.taken + PRIOR_SECONDS) / (this.expected + PRIOR_SECONDS) - 1;
+    const prior = PRIOR.seconds + PRIOR.shareOfRest * rest;
+    const excess = (this.taken - this.expected) / (this.expected + prior);
     const belief = clamp(Math.abs(excess) / TOLERANCE - 1, 0, 1);
     const target = clamp(1 + excess * belief, FACTOR.min, FACTOR.max);
     const reach = EASING * expected;

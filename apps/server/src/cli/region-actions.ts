@@ -70,14 +70,14 @@ function count(number: number, noun: string): string {
   return `${number.toLocaleString('en')} ${noun}${number === 1 ? '' : 's'}`;
 }
 
-/** Shows progress, and turns Ctrl-C into an orderly stop. A second one ends the process at once. */
+/** Shows progress, and turns Ctrl-C into an orderly stop. Under npm, the signal comes twice. */
 async function change<T>(run: (options: ChangeOptions) => Promise<T>): Promise<T> {
   const { DATA_DIR: dataDir, VALHALLA_URL: valhallaUrl } = readSettings(process.env);
   const bars = new ProgressBars();
   const interruption = new AbortController();
   const { signal } = interruption;
   const interrupt = (): void => interruption.abort();
-  for (const name of SIGNALS) process.once(name, interrupt);
+  for (const name of SIGNALS) process.on(name, interrupt);
   try {
     return await run({ dataDir, valhallaUrl, signal, onProgress: bars.show });
   } catch (error) {

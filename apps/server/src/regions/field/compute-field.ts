@@ -1,3 +1,4 @@
+import { totalmem } from 'node:os';
 import type { Destination } from '@meetup-eta/core';
 import { ROUTED_MODES, type RoutedMode } from '@meetup-eta/travel';
 import { type Grids, writeField } from '@meetup-eta/travel/field';
@@ -6,11 +7,15 @@ import { expandFrom, type RoadSource } from '../valhalla/router';
 import { drawRoads } from './draw-roads';
 
 const REACH_MINUTES = 120;
-const TRIAL_MINUTES = 20;
+/** Shorter searches that come first, to show how dense the roads are. */
+const TRIAL_MINUTES: Record<RoutedMode, number[]> = { drive: [20, 50], cycle: [20], walk: [] };
 /** Valhalla's isochrones search this much further than they are asked to. */
 const OVERSHOOT_MINUTES = 10;
-/** Time and memory follow the number of edges, and two hours around a capital hold too many. */
-const EDGE_BUDGET = 3_000_000;
+
+/** Two hours around a capital hold too many edges. A search may take about half of the memory. */
+const BYTES_PER_EDGE = 700;
+const MEMORY = Math.min(totalmem(), process.constrainedMemory() || Number.POSITIVE_INFINITY);
+const EDGE_BUDGET = Math.min(3_000_000, MEMORY / 2 / BYTES_PER_EDGE);
 
 /** The field from the first source that has a road near the destination, or null if none has. */
 export async function computeField(
@@ -28,16 +33,21 @@ export async function computeField(
   return null;
 }
 
-/** A short trial shows how dense the roads are. Their number grows with the square of the reach. */
+/** Searches as far as the budget allows, taking the edges to grow with the square of the reach. */
 async function expandWithinBudget(
   source: RoadSource,
   destination: Destination,
   mode: RoutedMode,
 ): Promise<Expansion | null> {
-  const trial = await expandFrom(source, destination, mode, TRIAL_MINUTES);
-  if (!trial?.edgeCount) return null;
-  const growth = Math.sqrt(EDGE_BUDGET / trial.edgeCount);
-  const affordable = (TRIAL_MINUTES + OVERSHOOT_MINUTES) * growth - OVERSHOOT_MINUTES;
-  if (affordable <= TRIAL_MINUTES) return trial;
-  return expandFrom(source, destination, mode, Math.min(REACH_MINUTES, Math.floor(affordable)));
+  let reach = REACH_MINUTES;
+  for (const minutes of TRIAL_MINUTES[mode]) {
+    if (minutes >= reach) break;
+    const trial = await expandFrom(source, destination, mode, minutes);
+    const foundEveryRoad = !trial || trial.longestSeconds < minutes * 60;
+    if (foundEveryRoad) return trial;
+    const growth = Math.sqrt(EDGE_BUDGET / trial.edgeCount);
+    reach = Math.min(REACH_MINUTES, (minutes + OVERSHOOT_MINUTES) * growth - OVERSHOOT_MINUTES);
+    if (reach <= minutes) return trial;
+  }
+  return expandFrom(source, destination, mode, Math.floor(reach));
 }

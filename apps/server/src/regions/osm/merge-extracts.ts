@@ -1,6 +1,6 @@
 import { SetupError } from '../../setup-error';
 import { readBlocks } from '../places/pbf-blocks';
-import { ELEMENT_TYPES, type OsmElement } from './osm-element';
+import { ELEMENT_TYPES, type OsmElement, type OsmWay } from './osm-element';
 import { writeExtract } from './write-extract';
 
 /** In degrees. An edit moves a node by metres: further apart, one id stands for two things. */
@@ -66,7 +66,7 @@ async function* merge(
         const apart = Math.hypot(one.lat - other.lat, one.lon - other.lon);
         tally[apart < SAME_NODE ? 'same' : 'different']++;
       }
-      yield isCutFrom(other, one) ? one : other;
+      yield* reconcile(one, other);
       one = (await earlier.next()).value;
     }
     if (one) yield one;
@@ -80,12 +80,12 @@ function compare(one: OsmElement, other: OsmElement): number {
   return ELEMENT_TYPES.indexOf(one.type) - ELEMENT_TYPES.indexOf(other.type) || one.id - other.id;
 }
 
-/** Some tools shorten a way at the edge of their extract. */
-function isCutFrom(part: OsmElement, whole: OsmElement): boolean {
-  return (
-    part.type === 'way' &&
-    whole.type === 'way' &&
-    `,${whole.refs},`.includes(`,${part.refs},`) &&
-    part.refs.length < whole.refs.length
-  );
+/** Some tools cut a way at the edge of their extract. Then each may hold a part that the other lacks. */
+function reconcile(earlier: OsmElement, later: OsmElement): OsmElement[] {
+  if (earlier.type !== 'way' || later.type !== 'way' || spans(later, earlier)) return [later];
+  return spans(earlier, later) ? [earlier] : [earlier, later];
+}
+
+function spans(way: OsmWay, part: OsmWay): boolean {
+  return [part.refs[0], part.refs.at(-1)].every((end) => way.refs.includes(end as number));
 }

@@ -1,4 +1,4 @@
-import { estimateTravel, fixFrom, type Travel } from '@meetup-eta/travel';
+import { estimateTravel, fixFrom, type Position, type Travel } from '@meetup-eta/travel';
 import { readField } from '@meetup-eta/travel/field';
 import type { Regions } from '..';
 import type { TripRow } from './read-trips';
@@ -20,9 +20,12 @@ export async function timeTrips(
     const bytes = await regions.buildField(to);
     const field = bytes && readField(bytes);
     for (const [index, { from, mode }] of group) {
-      const coords = { latitude: from.lat, longitude: from.lon, accuracy: 0 };
-      travels[index] = estimateTravel(fixFrom({ coords, timestamp: 0 }).position, to, mode, field);
+      travels[index] = estimateTravel(positionOf(from), to, mode, field);
     }
   }
   return travels;
+}
+
+export function positionOf({ lat, lon }: TripRow['from']): Position {
+  return fixFrom({ coords: { latitude: lat, longitude: lon, accuracy: 0 }, timestamp: 0 }).position;
 }

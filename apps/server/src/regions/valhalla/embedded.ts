@@ -6,7 +6,7 @@ const require = createRequire(import.meta.url);
 
 export interface Actor {
   expansion(query: object): Promise<Uint8Array>;
-  route(query: object): Promise<{ trip: { summary: { time: number } } }>;
+  route(query: object): Promise<unknown>;
 }
 
 /** Valhalla's graph builder, or null where the optional package is absent or has no binaries. */

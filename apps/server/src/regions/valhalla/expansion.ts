@@ -44,6 +44,10 @@ export class Expansion {
     return this.durations.length;
   }
 
+  get longestSeconds(): number {
+    return this.durations.reduce((longest, seconds) => Math.max(longest, seconds), 0);
+  }
+
   *edges(): Generator<Edge> {
     const indexById = new Map<number | undefined, number>();
     for (const [index, id] of this.ids.entries()) indexById.set(id, index);
