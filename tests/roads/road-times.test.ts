@@ -1,0 +1,82 @@
+import { MINUTE } from '@meetup-eta/core';
+import { describe, expect, it } from 'vitest';
+import { HOMES, installTown } from '../../demo/town';
+import { gather, rowOf } from '../support/gather';
+import { startWorld } from '../support/start-world';
+
+const spotOf = ({ lat, lon }) => ({ lat, lon });
+
+/** A host, and a guest at each home, in a meetup whose field they have all been told of. */
+async function meetInTown(homes) {
+  const world = await startWorld({ prepare: installTown });
+  const host = await world.addPerson('Host');
+  const guests = [];
+  for (const home of homes) guests.push(await world.addPerson('Guest', { at: spotOf(home) }));
+  const { id } = await gather(world, [host]);
+  await world.server.runMinuteJob();
+  await world.settle();
+  const { code } = host.client.meetups.get(id).meetup;
+  for (const { client, device } of guests) {
+    device.network.traffic.length = 0;
+    await client.meetups.join(await client.meetups.preview(code), 'join');
+    await world.settle();
+  }
+  return { world, host, guests, id };
+}
+
+const minutesToGo = (world, { etaAt }) => Math.round((etaAt - world.clock.now()) / MINUTE);
+
+describe('road times', () => {
+  it('have two members in different places and modes ask the same, but for their statuses', async () => {
+    const homes = [HOMES.ridgeLane, HOMES.anchorStreet];
+    const { world, host, guests, id } = await meetInTown(homes);
+    const [cyclist, walker] = guests;
+    cyclist.client.sharing.setMode(id, 'cycle');
+    walker.client.sharing.setMode(id, 'walk');
+    for (const { client } of guests) client.sharing.setOff(id);
+    await world.pass(3 * MINUTE, {
+      each(passed) {
+        cyclist.device.location.moveTo(homes[0].along(passed / (9 * MINUTE)));
+        walker.device.location.moveTo(homes[1].along(passed / (22 * MINUTE)));
+      },
+    });
+
+    const isStatus = ({ text }) => text.includes('"etaAt"');
+    const trafficOf = ({ device }, wanted) =>
+      device.network.traffic.filter(({ direction }) => direction === wanted);
+    const requestsOf = (guest) =>
+      trafficOf(guest, 'sent')
+        .filter((exchange) => !isStatus(exchange))
+        .map((exchange) => JSON.stringify(exchange).replace(/eyJ[\w.-]+/g, 'TOKEN'));
+    const fieldsOf = (guest) =>
+      trafficOf(guest, 'received')
+        .filter(({ about }) => about.endsWith('/field'))
+        .map(({ text }) => text);
+    expect(requestsOf(cyclist)).toEqual(requestsOf(walker));
+    expect(fieldsOf(cyclist)).toEqual([expect.stringMatching(/^ETAF/)]);
+    expect(fieldsOf(walker)).toEqual(fieldsOf(cyclist));
+
+    const [soon, later] = guests.map((guest) => rowOf(guest, { seenBy: host, in: id }));
+    expect(later.etaAt - soon.etaAt).toBeGreaterThan(10 * MINUTE);
+  });
+
+  it('send a driver round by the bridge and a walker over the footbridge', async () => {
+    const { world, host, guests, id } = await meetInTown([HOMES.ferryLane]);
+    const [guest] = guests;
+    const shown = () => minutesToGo(world, rowOf(guest, { seenBy: host, in: id }));
+    guest.client.sharing.setOff(id);
+    await expect.poll(shown).toBe(3);
+    guest.client.sharing.setMode(id, 'walk');
+    await expect.poll(shown).toBeOneOf([11, 12]);
+  });
+
+  it('work with no signal, even after the app was closed', async () => {
+    const { world, guests, id } = await meetInTown([HOMES.ferryLane]);
+    const [guest] = guests;
+    guest.device.network.isOnline = false;
+    await guest.relaunch();
+    guest.client.sharing.setOff(id);
+    await world.settle();
+    expect(minutesToGo(world, guest.client.outbox.myStatus(id))).toBe(3);
+  });
+});
