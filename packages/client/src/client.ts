@@ -22,6 +22,7 @@ type Exposed = Pick<
   | 'savedPlaces'
   | 'server'
   | 'sharing'
+  | 'sync'
   | 'trips'
 >;
 

@@ -1,11 +1,17 @@
 import * as z from 'zod';
 import { AVATAR_COUNT } from './limits';
 
+const LAST_INSTANT = Date.UTC(9999, 0);
+
 /** An ISO 8601 string on the wire and an `Instant` everywhere else. */
-export const instant = z.codec(z.iso.datetime({ offset: true }), z.number(), {
-  decode: (iso) => Date.parse(iso),
-  encode: (milliseconds) => new Date(milliseconds).toISOString(),
-});
+export const instant = z.codec(
+  z.iso.datetime({ offset: true }),
+  z.number().min(0).max(LAST_INSTANT),
+  {
+    decode: (iso) => Date.parse(iso),
+    encode: (milliseconds) => new Date(milliseconds).toISOString(),
+  },
+);
 
 export const profileId = z.uuid().brand<'ProfileId'>();
 export type ProfileId = z.output<typeof profileId>;

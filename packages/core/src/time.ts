@@ -29,3 +29,17 @@ export const systemClock: Clock = {
     return () => clearTimeout(timer);
   },
 };
+
+/** Checking takes a new formatter, which is slow. Lower case keeps the set as small as the list. */
+const knownZones = new Set<string>();
+
+export function isTimeZone(timeZone: string): boolean {
+  if (knownZones.has(timeZone.toLowerCase())) return true;
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+  } catch {
+    return false;
+  }
+  knownZones.add(timeZone.toLowerCase());
+  return true;
+}

@@ -32,42 +32,43 @@ export class Meetups {
   }
 
   async create(draft: NewMeetup): Promise<MeetupId> {
+    const { api, savedPlaces, trips } = this.parts;
     const id = draft.id ?? newMeetupId();
-    const { meetup } = await this.#keep(
-      id,
-      this.parts.api.call('createMeetup', { body: { ...draft, id } }),
-    );
-    this.parts.trips.accept(meetup);
-    this.parts.savedPlaces.noteUse(meetup);
+    await this.#keep(id, api.call('createMeetup', { body: { ...draft, id } }), (meetup) => {
+      trips.accept(meetup);
+      savedPlaces.noteUse(meetup);
+    });
     return id;
   }
 
   /** Takes the meetup as it was previewed: that is the place its guest agreed to. */
   async join(previewed: Meetup, intent: 'save' | 'join'): Promise<MeetupId> {
-    const { preferences, trips } = this.parts;
-    const id = await this.#enter(previewed, intent);
-    trips.accept({ ...previewed, id });
+    const { api, preferences, trips } = this.parts;
+    const { code } = previewed;
+    const joining = api.call('joinMeetup', { body: { code, intent } });
+    const { id } = await this.#keep(previewed.id, joining, (meetup) =>
+      trips.accept({ ...previewed, id: meetup.id }),
+    );
     const { toRejoin } = preferences.current;
-    preferences.update({ toRejoin: toRejoin.filter(({ code }) => code !== previewed.code) });
+    preferences.update({ toRejoin: toRejoin.filter((each) => each.code !== code) });
     return id;
   }
 
   /** "Join now" on a saved plan. If the place has moved since, it still waits to be accepted. */
   async joinLive(id: MeetupId): Promise<void> {
+    const { api, trips } = this.parts;
     const { meetup } = this.#known(id);
-    if (!this.parts.trips.get(id).accepted) this.parts.trips.accept(meetup);
-    await this.#enter(meetup, 'join');
+    if (!trips.get(id).accepted) trips.accept(meetup);
+    await this.#keep(id, api.call('joinMeetup', { body: { code: meetup.code, intent: 'join' } }));
   }
 
   async edit(id: MeetupId, changes: MeetupChanges): Promise<void> {
     const { api, savedPlaces, trips } = this.parts;
-    const { meetup } = await this.#keep(
-      id,
-      api.call('editMeetup', { params: { id }, body: changes }),
-    );
     const isMoved = changes.destLat !== undefined || changes.destLon !== undefined;
-    if (isMoved) savedPlaces.noteUse(meetup);
-    if (isMoved || changes.arrivalRadius !== undefined) trips.accept(meetup);
+    await this.#keep(id, api.call('editMeetup', { params: { id }, body: changes }), (meetup) => {
+      if (isMoved) savedPlaces.noteUse(meetup);
+      if (isMoved || changes.arrivalRadius !== undefined) trips.accept(meetup);
+    });
   }
 
   async leave(id: MeetupId, reason?: 'cant_make_it'): Promise<void> {
@@ -116,21 +117,21 @@ export class Meetups {
     this.parts.cache.apply({ type: 'changes', meetupId: id, left: [profileId] });
   }
 
-  async #enter({ id, code }: Meetup, intent: 'save' | 'join'): Promise<MeetupId> {
-    const view = await this.#keep(
-      id,
-      this.parts.api.call('joinMeetup', { body: { code, intent } }),
-    );
-    return view.meetup.id;
-  }
-
-  /** Caches an answer, unless the socket has spoken since: then it has said this too, or will. */
-  async #keep(id: MeetupId, call: Promise<View>): Promise<View> {
+  /**
+   * Caches an answer, unless the socket has spoken since: then it has said this too, or will.
+   * `alongside` runs in the same turn, so that nothing sees the one change without the other.
+   */
+  async #keep(
+    id: MeetupId,
+    call: Promise<View>,
+    alongside?: (meetup: Meetup) => void,
+  ): Promise<Meetup> {
     const { cache, sync } = this.parts;
     const wasOvertaken = cache.watchForWrites();
     const view = await call;
     if (!sync.isSubscribed(id) || !wasOvertaken(id)) cache.put(view);
-    return view;
+    alongside?.(view.meetup);
+    return view.meetup;
   }
 
   #known(id: MeetupId): View {

@@ -1,4 +1,4 @@
-import { isOver, type Meetup } from '@meetup-eta/core';
+import { type Instant, isOver, isTimeZone, type Meetup } from '@meetup-eta/core';
 import { type Formats, format, nameOf, words } from '@meetup-eta/wording';
 
 /** A meetup without its people, as an invitation, a card or a header shows it. */
@@ -16,21 +16,31 @@ export interface PlanModel {
 }
 
 export function planModel(meetup: Meetup, formats: Formats): PlanModel {
-  const { startsAt } = meetup;
-  const there = { ...formats, timeZone: meetup.timeZone };
-  const inWords = (zone: Formats): string =>
-    words.time.dayAndTime(format('day', startsAt, zone), format('time', startsAt, zone));
   const isTimed = meetup.mode === 'scheduled' || isOver(meetup.state);
-  const isElsewhere = isTimed && inWords(there) !== inWords(formats);
   return {
     name: nameOf(meetup),
     place: meetup.destName,
     hasTitle: meetup.title !== null,
     address: meetup.destAddress,
     note: meetup.note,
-    when: isTimed ? inWords(there) : null,
-    whenForMe: isElsewhere
-      ? words.time.yours(format('date', startsAt, formats), format('time', startsAt, formats))
-      : null,
+    ...(isTimed
+      ? startInWords(meetup.startsAt, meetup.timeZone, formats)
+      : { when: null, whenForMe: null }),
   };
+}
+
+export function startInWords(
+  startsAt: Instant,
+  timeZone: string,
+  formats: Formats,
+): { when: string; whenForMe: string | null } {
+  const inWords = (zone: Formats): string =>
+    words.time.dayAndTime(format('day', startsAt, zone), format('time', startsAt, zone));
+  // An old phone may not know a zone's newer name.
+  const when = inWords(isTimeZone(timeZone) ? { ...formats, timeZone } : formats);
+  const mine = words.time.yours(
+    format('date', startsAt, formats),
+    format('time', startsAt, formats),
+  );
+  return { when, whenForMe: when === inWords(formats) ? null : mine };
 }

@@ -39,10 +39,10 @@ export class Sharer {
   /** Returns the status that this fix calls for, if it is another. Arrival is tested on every fix. */
   observe(fix: Fix): Status | null {
     const { trips } = this.parts;
+    this.#trip.observe(fix);
     const now = this.#situation();
     if (!now || trips.awaitsConsent(now.meetup)) return null;
     const { meetup, status } = now;
-    this.#trip.observe(fix);
 
     const isThere = isWithin(fix, destinationOf(meetup), meetup.arrivalRadius);
     if (trips.get(this.id).holdsArrival) {

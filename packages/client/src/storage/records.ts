@@ -8,7 +8,8 @@ export const STORE_FORMAT = 1;
 export const TRAVEL_MODES = ['drive', 'cycle', 'walk', 'transit'] as const;
 export type TravelMode = (typeof TRAVEL_MODES)[number];
 
-const destination = z.object({ lat: z.number(), lon: z.number() });
+const minutes = z.number().min(0).max(1e6);
+const destination = z.object({ lat: schema.instant, lon: z.number() });
 
 /** What only this device knows about its owner's way to one meetup. It holds no position. */
 export const tripRecord = z.object({
@@ -19,18 +20,18 @@ export const tripRecord = z.object({
   /** The last estimate, for leave-by. */
   lastTravel: z
     .object({
-      minutes: z.number(),
+      minutes,
       approximate: z.boolean(),
-      estimatedAt: z.number(),
+      estimatedAt: schema.instant,
       to: destination,
       mode: z.enum(TRAVEL_MODES),
     })
     .nullable(),
   /** The five-minute band last shared while waiting. */
-  waitingMinutes: z.number().nullable(),
-  givenTravelMinutes: z.number().nullable(),
-  givenEtaAt: z.number().nullable(),
-  setOffAt: z.number().nullable(),
+  waitingMinutes: minutes.nullable(),
+  givenTravelMinutes: minutes.nullable(),
+  givenEtaAt: schema.instant.nullable(),
+  setOffAt: schema.instant.nullable(),
   /** The destination as it was on arrival. */
   arrivedAt: destination.nullable(),
   /** After "Not here yet", until the device has been outside the radius. */
@@ -43,22 +44,22 @@ export const savedDestination = destination.extend({
   name: z.string(),
   address: z.string().nullable(),
   kind: z.enum(['favorite', 'recent']),
-  usedAt: z.number(),
+  usedAt: schema.instant,
 });
 export type SavedDestination = z.output<typeof savedDestination>;
 
 /** When an alert was shown, or when the system will show it. */
-export const alertRecord = z.object({ at: z.number() });
+export const alertRecord = z.object({ at: schema.instant });
 
 /** The last status message, exactly as it left the device. */
-export const sentRecord = z.object({ text: z.string(), sentAt: z.number() });
+export const sentRecord = z.object({ text: z.string(), sentAt: schema.instant });
 export type SentRecord = z.output<typeof sentRecord>;
 
 export const preferencesRecord = z.object({
-  leaveBufferMin: z.number(),
+  leaveBufferMin: minutes,
   hasSeenNotificationsExplained: z.boolean(),
   /** The server's time less the device's. */
-  clockOffset: z.number(),
+  clockOffset: z.number().min(-1e13).max(1e13),
   /** Whether a push service delivers this device's notices. */
   hasPush: z.boolean(),
   /** Meetups of an identity that the server no longer knew. */

@@ -2,6 +2,7 @@ import { type LiveStatus, type MeetupId, schema, type View } from '@meetup-eta/c
 import { createStore, type Store } from 'tinybase';
 import type { Persister } from 'tinybase/persisters';
 import type { Ports } from '../ports';
+import { report } from '../runtime/report';
 import * as records from './records';
 import { Table } from './table';
 
@@ -22,9 +23,13 @@ export type Tables = ReturnType<typeof openTables>;
 
 /** Everything that the device keeps, but for the identity and downloaded files. */
 export class DeviceStore {
+  #saving: Promise<unknown> = Promise.resolve();
+  #isSaveQueued = false;
+
   private constructor(
     readonly tables: Tables,
-    private readonly persister: Persister,
+    /** Null once closed, and for what a later release wrote: that is left as it is. */
+    private persister: Persister | null,
   ) {}
 
   static async open(ports: Pick<Ports, 'persist'>, onChange: () => void): Promise<DeviceStore> {
@@ -33,11 +38,12 @@ export class DeviceStore {
     await persister.load();
     const isFromLaterRelease = Number(store.getValue('format')) > records.STORE_FORMAT;
     store.setValue('format', records.STORE_FORMAT);
-    const tables = openTables(store);
-    // What a later release wrote is left as it is, and this one works from memory.
-    if (!isFromLaterRelease) await persister.startAutoSave();
-    store.addTablesListener(onChange);
-    return new DeviceStore(tables, persister);
+    const opened = new DeviceStore(openTables(store), isFromLaterRelease ? null : persister);
+    store.addTablesListener(() => {
+      opened.#queueSave();
+      onChange();
+    });
+    return opened;
   }
 
   clear(): void {
@@ -46,11 +52,24 @@ export class DeviceStore {
 
   /** Resolves once all that has changed so far is written. */
   async flush(): Promise<void> {
-    await this.persister.schedule(async () => {});
+    await this.#saving;
   }
 
   async close(): Promise<void> {
+    const { persister } = this;
+    this.persister = null;
     await this.flush();
-    await this.persister.destroy();
+    await persister?.destroy();
+  }
+
+  /** One save at a time. tinybase's auto-save can strand one that starts just as another ends. */
+  #queueSave(): void {
+    const { persister } = this;
+    if (!persister || this.#isSaveQueued) return;
+    this.#isSaveQueued = true;
+    this.#saving = this.#saving.then(() => {
+      this.#isSaveQueued = false;
+      return persister.save().catch(report);
+    });
   }
 }

@@ -2,16 +2,8 @@ import * as z from 'zod';
 import { ARRIVAL_RADIUS, MAX_LENGTH } from '../limits';
 import { instant, liveStatus, meetup, meetupId, meetupMode, profileId, view } from '../model';
 import { optionalText, requiredText } from '../text';
+import { isTimeZone } from '../time';
 import type { EndpointTable } from './endpoint';
-
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 const plan = z.strictObject({
   destName: requiredText(MAX_LENGTH.destName),

@@ -1,0 +1,68 @@
+import type { Meetup, MeetupId } from '@meetup-eta/core';
+import { type Field, readField } from '@meetup-eta/travel/field';
+import type { Parts } from '../parts';
+import { report } from '../runtime/report';
+
+const FILE_PREFIX = 'field.';
+
+function fileOf({ id, fieldId }: Meetup): string {
+  return `${FILE_PREFIX}${id}.${fieldId}`.replace(/[^\w.-]/g, '_');
+}
+
+/**
+ * Each meetup's travel-time field, kept for when there is no signal. Every member fetches it
+ * whatever their position, mode or permissions, so that the request tells nothing.
+ */
+export class Fields {
+  readonly #loaded = new Map<MeetupId, Field>();
+  #files: string[] = [];
+
+  constructor(
+    private readonly parts: Pick<Parts, 'api' | 'cache' | 'changes' | 'errands' | 'ports'>,
+  ) {}
+
+  get(id: MeetupId): Field | null {
+    return this.#loaded.get(id) ?? null;
+  }
+
+  reconcile(): void {
+    const { cache, errands } = this.parts;
+    const current = cache.current().map(({ meetup }) => meetup);
+    for (const id of this.#loaded.keys()) {
+      if (!current.some((meetup) => meetup.id === id)) this.#loaded.delete(id);
+    }
+    const withFields = current.filter(({ fieldId }) => fieldId !== null);
+    const files = withFields.map(fileOf);
+    if (files.join() === this.#files.join()) return;
+    for (const meetup of withFields) {
+      if (this.#files.includes(fileOf(meetup))) continue;
+      errands.run(`field ${meetup.id}`, () => this.#load(meetup));
+    }
+    this.#files = files;
+    this.removeUnused().catch(report);
+  }
+
+  async removeUnused(): Promise<void> {
+    const { files } = this.parts.ports;
+    for (const name of await files.list()) {
+      if (name.startsWith(FILE_PREFIX) && !this.#files.includes(name)) await files.remove(name);
+    }
+  }
+
+  async #load(meetup: Meetup): Promise<void> {
+    const { api, changes, ports } = this.parts;
+    const name = fileOf(meetup);
+    const stored = await ports.files
+      .read(name)
+      .then((bytes) => bytes && readField(bytes))
+      .catch(() => null);
+    const bytes = stored
+      ? null
+      : await api.call('getField', { params: { id: meetup.id }, once: true });
+    const field = bytes ? readField(bytes) : stored;
+    if (!field || !this.#files.includes(name)) return;
+    this.#loaded.set(meetup.id, field);
+    changes.notify();
+    if (bytes) await ports.files.write(name, bytes);
+  }
+}

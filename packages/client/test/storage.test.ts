@@ -1,0 +1,90 @@
+import { readFileSync } from 'node:fs';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { SimulatedDevice } from '../../../demo/device';
+import { TestClock } from '../../../tests/support/test-clock';
+import { homeModel } from '../src';
+import { twoFriends } from './scene';
+
+const format1 = JSON.parse(
+  readFileSync(new URL('fixtures/format-1.json', import.meta.url), 'utf8'),
+);
+
+/** Opens what a device had stored, with no server to ask. */
+async function open(store) {
+  const device = new SimulatedDevice({ clock: new TestClock(format1.storedAt) });
+  device.setOnline(false);
+  device.storage.store = store;
+  for (const [key, value] of Object.entries(format1.secrets))
+    device.storage.secrets.set(key, JSON.stringify(value));
+  return { device, client: await device.launch('http://127.0.0.1:9') };
+}
+
+describe('what format 1 stored', () => {
+  it('opens whole', async () => {
+    const { device, client } = await open(JSON.stringify(format1.store));
+    const { live, upcoming, past } = homeModel(client);
+    expect(client.identity.profile).toEqual({ displayName: 'Sam', avatarId: 2 });
+    expect(client.outbox.myStatus(live[0].id).status).toBe('paused');
+    expect(client.trips.get(upcoming[0].id).mode).toBe('cycle');
+    expect(past).toHaveLength(1);
+    expect(client.savedPlaces.list('favorite')).toMatchObject([{ name: 'Harbor Noodle Bar' }]);
+    expect(client.preferences.current.leaveBufferMin).toBe(10);
+
+    await client.close();
+    const [tables] = JSON.parse(device.storage.store);
+    for (const [name, rows] of Object.entries(format1.store[0])) {
+      expect(Object.keys(tables[name]), name).toEqual(expect.arrayContaining(Object.keys(rows)));
+    }
+  });
+
+  it('is left untouched if a later release wrote it', async () => {
+    const later = JSON.stringify([{ unknown: { row: { cell: 1 } } }, { format: 2 }]);
+    const { device, client } = await open(later);
+    client.preferences.setLeaveBuffer(20);
+    await client.close();
+    expect(device.storage.store).toBe(later);
+  });
+});
+
+describe('a damaged store', () => {
+  const whole = JSON.stringify(format1.store);
+  const cutShort = fc.nat(whole.length).map((length) => whole.slice(0, length));
+  const values = [...whole.matchAll(/(?<=:)(-?[\d.]+|null|true|false|"[^"\\]*")(?=[,}])/g)];
+  const wrongValue = fc
+    .tuple(
+      fc.constantFrom(...values),
+      fc.oneof(fc.json({ maxDepth: 1 }), fc.constantFrom('1e300', '"x"')),
+    )
+    .map(
+      ([{ index, 0: old }, value]) =>
+        whole.slice(0, index) + value + whole.slice(index + old.length),
+    );
+
+  it('never stops the app from opening, or loses the identity', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        fc.oneof(cutShort, fc.json(), { arbitrary: wrongValue, weight: 8 }),
+        async (store) => {
+          const { client } = await open(store);
+          expect(client.identity.profileId).toBe(format1.secrets.identity.profileId);
+          expect(() => homeModel(client)).not.toThrow();
+          await client.close();
+        },
+      ),
+      { seed: 11, numRuns: 600 },
+    );
+  });
+
+  it('is filled again from the server, and shares nothing until its owner confirms the place', async () => {
+    const { id, sam, world, minutesToGo } = await twoFriends();
+    await sam.client.close();
+    sam.device.storage.store = '[{"meetups":';
+    await sam.relaunch();
+    expect(sam.client.meetups.get(id).participants).toHaveLength(2);
+    expect(await minutesToGo()).toBeNull();
+    sam.client.sharing.acceptDestination(id);
+    await world.settle();
+    expect(await minutesToGo()).toBe(20);
+  });
+});
