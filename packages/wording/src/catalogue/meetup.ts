@@ -1,2 +1,250 @@
-/** The Meetup screen, scheduled and live. */
-export const meetup = {} as const;
+const people = (count: number): string => (count === 1 ? '1 person' : `${count} people`);
+
+/** The Meetup screen: its header, its plan and its end. */
+export const meetup = {
+  share: 'Share',
+  more: 'More',
+  map: 'Map',
+  directions: 'Directions',
+  addToCalendar: 'Add to calendar',
+  startNow: 'Start now',
+  weekly: 'Repeats weekly',
+  liveNow: 'Live now',
+  joinToSee: 'Join to see when everyone arrives. Until then, nobody sees you.',
+  goesLive: (when: string) => `Goes live ${when}. Your name stays hidden until you join.`,
+  at: (time: string) => `at ${time}`,
+  onDayAt: (day: string, time: string) => `on ${day} at ${time}`,
+  saved: (count: number) => (count === 0 ? 'Nobody has saved it yet' : `${people(count)} saved it`),
+  endedMessage: 'Sharing has stopped, and all statuses are gone.',
+  nextWeek: 'Next week',
+  forget: 'Remove from this device',
+  unknown: "This meetup isn't on this device",
+  unknownMessage: 'It may be over, or you may have joined on another device. Its code lets you in.',
+  unreachable: "Can't look for this meetup",
+  unreachableMessage: "It isn't saved on this device, and the server can't be reached.",
+  enterCode: 'Enter a code',
+  calendarLink: (link: string) => `See when everyone arrives: ${link}`,
+  calendarAlarm: (name: string) => `Time to leave for ${name}`,
+  calendarAlarmAtLive: (name: string) => `${name} starts in an hour`,
+  calendarFileName: 'meetup.ics',
+} as const;
+
+/** The people of a live meetup. */
+export const timeline = {
+  now: (time: string) => `Now ${time}`,
+  noTime: 'no time',
+  underAMinute: '<1 min',
+  notSent: 'not sent yet',
+  givenByMe: 'set by you',
+  noFix: 'no signal yet',
+  staleGroupTime: (lastUpdate: string) => `May be out of date: ${lastUpdate}`,
+  sections: { arrived: 'Arrived', timed: 'Expected', untimed: 'Without a time' },
+  section: (title: string, count: number) => `${title}, ${people(count)}`,
+  find: 'Find by name',
+  clearFind: 'Clear',
+  nobodyFound: 'Nobody here has that name.',
+  alone: "You're the only one so far",
+  invite: 'Invite friends',
+  updated: (time: string) => `Last update at ${time}.`,
+  laterNamesake: 'Someone who joined earlier has the same name.',
+  gone: 'No longer in this meetup',
+} as const;
+
+/** One's own status, time and way of getting there. */
+export const trip = {
+  steps: {
+    setOff: "I'm leaving",
+    arrive: "I'm here",
+    pause: 'Pause sharing',
+    resume: 'Resume',
+    undoArrival: 'Not here yet',
+  },
+  modes: { drive: 'Drive', cycle: 'Cycle', walk: 'Walk', transit: 'Transit' },
+  byMode: { drive: 'drive', cycle: 'ride', walk: 'walk', transit: 'by transit' },
+  mode: 'Travel mode',
+  modeIs: (mode: string) => `Travel mode: ${mode}`,
+  modeMessage: 'It stays on this device. The group sees only your time.',
+  giveTime: "I'll be there at…",
+  giveTimeMessage: 'The group sees this time until you go back to automatic.',
+  arrivalTime: 'Arrival time',
+  setTime: 'Set time',
+  timeThere: (time: string) => `That's ${time} at the destination.`,
+  timeOutOfRange: (closes: string) =>
+    `Pick a time between now and ${closes}, when the meetup closes.`,
+  addFive: '+5 min',
+  automatic: 'Back to automatic',
+  automaticInShort: 'Automatic',
+  minutes: 'Travel minutes',
+  minutesHint: 'Door to door.',
+  minutesInvalid: (max: number) => `Enter whole minutes, from 1 to ${max}.`,
+  useMinutes: 'Use these minutes',
+  typeMinutes: 'Type travel minutes',
+  estimateInstead: 'Estimate it for me',
+  keepAwake: 'Keep the screen on',
+  stopsWhenLocked: 'A browser stops sharing while the screen is locked.',
+  onlyStatusShared: 'Only your status and time are shared',
+} as const;
+
+/** Why there is no time to share or to leave by, and what would help. */
+export const hindrance = {
+  moved: {
+    title: 'The place has changed',
+    message: (place: string) => `It's now ${place}. Your time is on hold until you agree.`,
+  },
+  widened: {
+    title: 'The arrival radius has grown',
+    message: (metres: number) =>
+      `You'd show as arrived within ${metres} m. Your time is on hold until you agree.`,
+  },
+  unconfirmed: {
+    title: 'Share your time from this device?',
+    message: (place: string) => `The group will see when you'll reach ${place}.`,
+  },
+  accept: 'Share my time',
+  ask: {
+    title: 'Get your time automatically',
+    message: 'Your time is worked out on this device. Your position never leaves it.',
+  },
+  allowLocation: 'Allow location',
+  denied: {
+    title: 'Location is off',
+    message: 'Turn it on for an automatic time, or give one yourself.',
+  },
+  settings: 'Open Settings',
+  insecure: {
+    title: 'No location on this address',
+    message: 'Browsers give it only to HTTPS pages, so give your time yourself.',
+  },
+  tooFar: {
+    title: 'Too far to estimate',
+    message: "Flying or on a train? Say when you'll arrive.",
+  },
+  giveTime: 'Give a time',
+  transit: { title: 'How long is your trip?', message: "Timetables aren't known here." },
+  noFix: { title: 'No position yet', message: 'Try again near a window, or type the minutes.' },
+} as const;
+
+export const leaveBy = {
+  sum: (travel: string, how: string, buffer: number) =>
+    buffer === 0 ? `${travel} ${how}` : `${travel} ${how} + ${buffer} min buffer`,
+  estimating: 'Working it out…',
+  unavailable: 'unavailable',
+  tooFar: 'Type how long the trip takes, door to door.',
+  typed: 'From the minutes you typed',
+  estimated: (age: string) => `Estimated ${age}`,
+  justNow: 'just now',
+  ago: (span: string) => `${span} ago`,
+  days: (days: number) => (days === 1 ? '1 day' : `${days} days`),
+  yourTime: 'your time',
+  passed: "That's passed. Leave as soon as you can.",
+  remind: 'Remind me to leave',
+  reminder: {
+    needsTime: 'It needs a leave-by time first.',
+    ask: 'The reminder comes as a notification.',
+    allow: 'Allow notifications',
+    blocked: 'Notifications are off, so it shows only while the app is open.',
+    inexact: 'Without exact alarms it may drift, so it is set 5 minutes early.',
+    allowExact: 'Allow exact alarms',
+    browser: 'A browser reminds you only while it is open. Your calendar always does.',
+  },
+} as const;
+
+/** The menu, and the questions that it asks before doing what cannot be undone. */
+export const menu = {
+  hosting: 'Host controls',
+  needsConnection: "You're offline. Changing or leaving the meetup needs a connection.",
+  edit: 'Edit',
+  lock: 'Lock meetup',
+  lockHint: 'Nobody new can join',
+  cantMakeIt: {
+    label: "Can't make it",
+    title: "Can't make it?",
+    seen: "You'll leave the meetup, and the group will be told.",
+    unseen: "You'll leave the plan. Nobody has seen your name, so nobody is told.",
+  },
+  leave: {
+    label: 'Leave meetup',
+    title: 'Leave this meetup?',
+    message: "You'll stop sharing. You can come back with the code.",
+    asHost: 'Whoever joined first becomes the host. With nobody left, the meetup ends.',
+    weekly: "You'll leave the coming weeks too.",
+    hostTitle: "You're the host of this plan",
+    hostMessage: 'Hand it to whoever saved it first, or cancel it for everyone.',
+    handOver: 'Hand over and leave',
+    aloneMessage: 'Nobody else has saved it, so leaving cancels it.',
+  },
+  end: {
+    label: 'End meetup',
+    title: 'End this meetup?',
+    message: 'Sharing stops for everyone, and the code stops working.',
+  },
+  cancel: {
+    label: 'Cancel plan',
+    title: 'Cancel this plan?',
+    message: 'Everyone who saved it is told, and the code stops working.',
+  },
+  weekly: {
+    message: "It repeats weekly. Next week's can still go ahead, with the same link.",
+    thisWeek: 'This week only',
+    forGood: 'This week and all to come',
+  },
+  start: {
+    title: 'Start it now?',
+    message: 'It goes live early, so people from far away can join and set off. Its time stays.',
+  },
+  replaceCode: {
+    label: 'Replace the code',
+    title: 'Replace the code?',
+    message: 'The old code and link stop working. Everyone who is in stays in.',
+  },
+  extend: {
+    label: 'Extend by an hour',
+    closes: (time: string) => `Closes at ${time}`,
+  },
+  radius: {
+    label: 'Arrival radius',
+    message:
+      'People show as arrived within this distance. Widen it for a park or a terminal, and each is asked to agree.',
+    metres: (metres: number) => `${metres} m`,
+  },
+  handOver: {
+    label: 'Make host',
+    people: 'Hand over or remove',
+    hint: 'Tap a person in the list.',
+    title: (name: string) => `Make ${name} the host?`,
+    message: "You'll stay in the meetup, and only they can change or end it.",
+  },
+  remove: {
+    label: 'Remove from meetup',
+    title: (name: string) => `Remove ${name}?`,
+    message: "They can't come back as the same person. To keep out new ones, lock the meetup.",
+  },
+} as const;
+
+export const whatsShared = {
+  title: "What's shared",
+  promise: 'Your position never leaves your phone. Your time is worked out here.',
+  lastMessage: 'The last status this device sent',
+  sentAt: (day: string, time: string) => `Sent ${day}, ${time}, exactly as shown`,
+  nothingSent: 'Nothing yet. A status is sent only after you join a live meetup.',
+  meaning: (status: string, time: string | null) =>
+    time === null ? status : `${status}, there at ${time}`,
+  topics: {
+    group: {
+      title: 'The group sees',
+      text: 'Your name, avatar, status and arrival time, and when you last updated them. Only people who joined live, and only after you do.',
+    },
+    server: {
+      title: 'The server sees',
+      text: 'The same, with the plan, who saved it, and your network address. It keeps one current status and no history. Statuses go when the meetup ends, and the plan within a day.',
+    },
+    device: {
+      title: 'Only this device knows',
+      text: 'Your position, route, speed and heading, how you travel, your leave-by time, and your favorites and recents.',
+    },
+    time: {
+      title: 'What a time gives away',
+      text: 'Roughly how far away you are, but not in which direction. Travel is rounded to 5 minutes while you wait, and to 1 on the way. Times to several places could narrow it down, so if the host moves the meetup you are asked first.',
+    },
+  },
+} as const;

@@ -1,0 +1,43 @@
+import { splitClock } from '@meetup-eta/client/meetup-models';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../ui/text';
+import type { ColorName } from '../../ui/theme';
+
+interface BigTimeProps {
+  label: string;
+  time: string;
+  /** For screen readers, where the time is only a dash. */
+  spokenTime?: string;
+  labelColor: ColorName;
+  color: ColorName;
+}
+
+/** A screen's one answer: "All here" over "~19:42". */
+export function BigTime({
+  label,
+  time,
+  spokenTime = time,
+  labelColor,
+  color,
+}: BigTimeProps): ReactElement {
+  const { before, digits, after } = splitClock(time);
+  const small = (text: string): ReactElement | null =>
+    text ? (
+      <Text variant="title" color={color}>
+        {text}
+      </Text>
+    ) : null;
+  return (
+    <View accessible role="heading" {...{ 'aria-level': 2 }} aria-label={`${label} ${spokenTime}`}>
+      <Text variant="label" color={labelColor}>
+        {label}
+      </Text>
+      <Text variant="display" color={color}>
+        {small(before)}
+        {digits}
+        {small(after)}
+      </Text>
+    </View>
+  );
+}

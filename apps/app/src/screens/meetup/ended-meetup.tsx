@@ -1,0 +1,56 @@
+import { nextWeekOf } from '@meetup-eta/client/meetup-models';
+import type { View } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import { useNavigation } from '@react-navigation/native';
+import Flag from 'lucide-react-native/icons/flag';
+import Repeat from 'lucide-react-native/icons/repeat';
+import type { ReactElement } from 'react';
+import { useClient } from '../../client-context';
+import { Button } from '../../ui/button';
+import { ListCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { EmptyState } from '../../ui/states';
+import { MeetupHeader } from './meetup-header';
+import { useGoHome } from './use-go-home';
+
+export function EndedMeetup({ view }: { view: View }): ReactElement {
+  const client = useClient();
+  const navigation = useNavigation();
+  const goHome = useGoHome();
+  const { id } = view.meetup;
+  const next = nextWeekOf(client, view);
+  const forget = (): void => {
+    goHome();
+    client.meetups.dismiss(id);
+  };
+  return (
+    <Screen
+      footer={
+        <>
+          <Button
+            kind={next ? 'secondary' : 'primary'}
+            label={words.common.planAgain}
+            onPress={() => navigation.navigate('Create', { planAgainFrom: id })}
+          />
+          <Button kind="plain" compact label={words.meetup.forget} onPress={forget} />
+        </>
+      }
+    >
+      <MeetupHeader view={view} />
+      <EmptyState icon={Flag} title={words.group.ended} message={words.meetup.endedMessage} />
+      {next && (
+        <ListCard>
+          <ListRow
+            strong
+            chevron
+            icon={Repeat}
+            title={words.meetup.nextWeek}
+            subtitle={next.when}
+            onPress={() => navigation.navigate('Meetup', { meetupId: next.id })}
+          />
+        </ListCard>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { type Glyph, Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { type ColorName, typography } from '../../ui/theme';
+
+interface IconLineProps {
+  icon: Glyph;
+  text: string;
+  color?: ColorName;
+}
+
+/** A line of small text, whose icon stays beside the first line when it wraps. */
+export function IconLine({ icon, text, color = 'muted' }: IconLineProps): ReactElement {
+  return (
+    <View style={styles.line}>
+      <View style={styles.icon}>
+        <Icon glyph={icon} size={15} color={color} />
+      </View>
+      <Text variant="caption" color={color} style={styles.text}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: 5, maxWidth: '100%' },
+  icon: { height: typography.caption.lineHeight, justifyContent: 'center' },
+  text: { flexShrink: 1 },
+});

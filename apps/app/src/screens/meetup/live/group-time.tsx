@@ -1,0 +1,43 @@
+import type { GroupModel } from '@meetup-eta/client/meetup-models';
+import { words } from '@meetup-eta/wording';
+import CircleDashed from 'lucide-react-native/icons/circle-dashed';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+import { BigTime } from '../big-time';
+import { IconLine } from '../icon-line';
+
+export function GroupTime({
+  state,
+  label,
+  value,
+  counts,
+  mostHere,
+  caveat,
+}: GroupModel): ReactElement {
+  return (
+    <View style={styles.group}>
+      {state === 'everyone_here' ? (
+        <Text variant="display" color="arrived" heading={2} tabular={false}>
+          {value}
+        </Text>
+      ) : (
+        <BigTime
+          label={label}
+          labelColor="muted"
+          time={value}
+          spokenTime={state === 'unknown' ? words.timeline.noTime : value}
+          color={state === 'expected' ? 'text' : 'muted'}
+        />
+      )}
+      {mostHere && <Text variant="heading">{mostHere}</Text>}
+      <Text variant="caption" color="muted">
+        {counts}
+      </Text>
+      {caveat && <IconLine icon={CircleDashed} text={caveat} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ group: { gap: 2, marginTop: space.xs } });

@@ -1,0 +1,130 @@
+import { liveModel, myTripModel } from '@meetup-eta/client/meetup-models';
+import type { MeetupId, View } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Lock from 'lucide-react-native/icons/lock';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useClient } from '../../../client-context';
+import { GuestOffers } from '../../../guest/guest-offers';
+import { ListCard } from '../../../ui/card';
+import { Icon } from '../../../ui/icon';
+import { ListRow } from '../../../ui/list-row';
+import { Screen } from '../../../ui/screen';
+import { Text } from '../../../ui/text';
+import { radius, size } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { MeetupActions, MeetupHeader } from '../meetup-header';
+import { GroupTime } from './group-time';
+import { TimeColumnProvider, useTimeColumn } from './time-column';
+import { Timeline } from './timeline';
+import { StepButtons, TimeChips } from './trip-controls';
+import { HindranceBanner, KeepScreenOn, LeaveByBanner } from './trip-notices';
+
+/** In a window lower than this, the whole footer would leave the list too little room. */
+const LOW_WINDOW = 540;
+
+export function LiveMeetup({ view }: { view: View }): ReactElement {
+  return (
+    <TimeColumnProvider>
+      <Board view={view} />
+    </TimeColumnProvider>
+  );
+}
+
+function Board({ view }: { view: View }): ReactElement {
+  const client = useClient();
+  const { meetup } = view;
+  const live = liveModel(client, view);
+  const trip = myTripModel(client, meetup);
+  const mine = { meetupId: meetup.id, trip };
+
+  // With large text or a low window, only the main step stays fixed and the rest scrolls.
+  const hasLargeText = useTimeColumn().width === 0;
+  const isCramped = useWindowDimensions().height < LOW_WINDOW || hasLargeText;
+  const fixed = isCramped && trip.mainStep ? [trip.mainStep] : trip.steps;
+  const loose = trip.steps.filter((step) => !fixed.includes(step));
+  const extras = (
+    <>
+      {trip.needsFixes && <KeepScreenOn />}
+      {isCramped && <TimeChips {...mine} />}
+      {loose.length > 0 && <StepButtons {...mine} steps={loose} />}
+    </>
+  );
+
+  return (
+    <Screen
+      scrolls={false}
+      actions={<MeetupActions meetupId={meetup.id} />}
+      footer={
+        <>
+          {!isCramped && <TimeChips {...mine} />}
+          <StepButtons {...mine} steps={fixed} />
+        </>
+      }
+    >
+      <Timeline
+        live={live}
+        above={
+          <>
+            <MeetupHeader view={view} />
+            <GroupTime {...live.group} />
+            {trip.hindrance && <HindranceBanner meetupId={meetup.id} hindrance={trip.hindrance} />}
+            <LeaveByBanner meetup={meetup} />
+            {live.isLarge && extras}
+          </>
+        }
+        below={
+          <>
+            {live.people.length === 1 && <Invite meetupId={meetup.id} />}
+            {!live.isLarge && extras}
+            <GuestOffers />
+            <PrivacyLink meetupId={meetup.id} />
+          </>
+        }
+      />
+    </Screen>
+  );
+}
+
+function Invite({ meetupId }: { meetupId: MeetupId }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      <ListRow
+        chevron
+        icon={UserPlus}
+        title={words.timeline.invite}
+        subtitle={words.timeline.alone}
+        onPress={() => navigation.navigate('Share', { meetupId })}
+      />
+    </ListCard>
+  );
+}
+
+function PrivacyLink({ meetupId }: { meetupId: MeetupId }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Touchable onPress={() => navigation.navigate('WhatsShared', { meetupId })} style={styles.link}>
+      <Icon glyph={Lock} size={14} color="muted" />
+      <Text variant="small" color="muted" style={styles.linkText}>
+        {words.trip.onlyStatusShared}
+      </Text>
+      <Icon glyph={ChevronRight} size={14} color="muted" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: {
+    minHeight: size.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    borderRadius: radius.control,
+  },
+  linkText: { flexShrink: 1 },
+});

@@ -1,0 +1,65 @@
+import type { PersonModel } from '@meetup-eta/client/meetup-models';
+import type { Status } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Pause from 'lucide-react-native/icons/pause';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../ui/badge';
+import type { Glyph } from '../../../ui/icon';
+import { Text } from '../../../ui/text';
+import type { ColorName } from '../../../ui/theme';
+import { IconLine } from '../icon-line';
+
+const LOOKS: Record<Status, { icon: Glyph; color: ColorName }> = {
+  waiting: { icon: Clock, color: 'muted' },
+  on_the_way: { icon: ArrowRight, color: 'accent' },
+  arrived: { icon: Check, color: 'arrived' },
+  paused: { icon: Pause, color: 'muted' },
+};
+
+type StatusProps = Pick<PersonModel, 'status'> & Partial<Pick<PersonModel, 'notes' | 'isStale'>>;
+
+export function StatusLine({ status, notes, isStale }: StatusProps): ReactElement {
+  const { icon, color } = LOOKS[status];
+  return (
+    <View style={styles.line}>
+      <IconLine icon={icon} color={isStale ? 'muted' : color} text={words.status[status]} />
+      {notes ? (
+        <Text variant="small" color="muted" style={styles.fitted}>
+          {notes}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+/** A name is plain text and a badge has a ground, so no name can look like one. */
+export function NameLine(person: Pick<PersonModel, 'name' | 'isHost' | 'isMe'>): ReactElement {
+  return (
+    <View style={styles.line}>
+      <Text variant="strong" style={[styles.fitted, styles.clipped]}>
+        {person.name}
+      </Text>
+      <RoleBadges {...person} />
+    </View>
+  );
+}
+
+export function RoleBadges({ isHost, isMe }: Pick<PersonModel, 'isHost' | 'isMe'>): ReactElement {
+  return (
+    <>
+      {isHost && <Badge label={words.group.host} />}
+      {isMe && <Badge label={words.group.you} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
+  fitted: { maxWidth: '100%' },
+  // Stacked accents would otherwise climb over the rows above.
+  clipped: { overflow: 'hidden' },
+});

@@ -1,0 +1,55 @@
+import type { TimelineItem } from '@meetup-eta/client/meetup-models';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../ui/text';
+import { space, themedStyles } from '../../../ui/theme';
+import { useTimeColumn } from './time-column';
+
+const LONGEST_GAP = 36;
+
+type StopProps = Pick<Extract<TimelineItem, { kind: 'person' }>, 'gap' | 'rail'> & {
+  children: ReactNode;
+};
+
+/** A row's place on the rail. It is apart from the row, which a neighbour's change leaves alone. */
+export function Stop({ gap, rail, children }: StopProps): ReactElement {
+  const styles = useStyles();
+  const left = useTimeColumn().railAt - 1;
+  return (
+    <>
+      <View style={{ height: Math.round(gap * LONGEST_GAP) }}>
+        <View style={[styles.rail, { left }]} />
+      </View>
+      <View>
+        {rail !== 'none' && <View style={[styles.rail, { left }, rail === 'end' && styles.end]} />}
+        {children}
+      </View>
+    </>
+  );
+}
+
+export function NowLine({ label, hasRail }: { label: string; hasRail: boolean }): ReactElement {
+  const styles = useStyles();
+  const { railAt } = useTimeColumn();
+  return (
+    <>
+      <View style={styles.now}>
+        <Text variant="badge" color="muted" tabular>
+          {label}
+        </Text>
+        <View style={styles.rule} />
+      </View>
+      <View style={styles.lead}>
+        {hasRail && <View style={[styles.rail, { left: railAt - 1 }]} />}
+      </View>
+    </>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  rail: { position: 'absolute', top: 0, bottom: 0, width: 2, backgroundColor: colors.hairline },
+  end: { bottom: '50%' },
+  now: { flexDirection: 'row', alignItems: 'center', gap: space.sm, marginTop: space.md },
+  rule: { flex: 1, height: 1, backgroundColor: colors.hairline },
+  lead: { height: space.xs },
+}));

@@ -1,0 +1,134 @@
+import type { MyTripModel, Step } from '@meetup-eta/client/meetup-models';
+import type { MeetupId } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import Check from 'lucide-react-native/icons/check';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useClient } from '../../../client-context';
+import { Button, ButtonRow, grow } from '../../../ui/button';
+import { type Glyph, Icon } from '../../../ui/icon';
+import { Text } from '../../../ui/text';
+import { radius, size, space, themedStyles } from '../../../ui/theme';
+import { Touchable } from '../../../ui/touchable';
+import { useOpenPanel } from '../sheets/panel';
+import { MODE_ICONS } from '../travel-modes';
+
+const STEP_ICONS: Record<Step, Glyph> = {
+  setOff: ArrowRight,
+  arrive: Check,
+  pause: Pause,
+  resume: Play,
+  undoArrival: Undo2,
+};
+
+interface TripProps {
+  meetupId: MeetupId;
+  trip: MyTripModel;
+}
+
+/**
+ * "I'm leaving" has a line of its own above the pair, so that a double tap cannot land on the
+ * "I'm here" that follows it.
+ */
+export function StepButtons({
+  meetupId,
+  trip,
+  steps,
+}: TripProps & { steps: Step[] }): ReactElement {
+  const styles = useStyles();
+  const { sharing } = useClient();
+  return (
+    <ButtonRow>
+      {steps.map((step, place) => (
+        <Button
+          // By place from the end, so that the keyboard's focus stays put as "Pause" becomes "Resume".
+          key={String(steps.length - place)}
+          kind={step === trip.mainStep ? 'primary' : 'secondary'}
+          icon={STEP_ICONS[step]}
+          label={words.trip.steps[step]}
+          onPress={() => sharing[step](meetupId)}
+          style={step === 'setOff' ? styles.wholeLine : [grow, styles.half]}
+        />
+      ))}
+    </ButtonRow>
+  );
+}
+
+export function TimeChips({ meetupId, trip }: TripProps): ReactElement | null {
+  const styles = useStyles();
+  const { sharing } = useClient();
+  const open = useOpenPanel();
+  if (!trip.isTimed) return null;
+  const { modes, modeIs, giveTime, addFive, automatic, automaticInShort } = words.trip;
+  return (
+    <View style={styles.chips}>
+      {trip.isTimeGiven ? (
+        <Chip
+          icon={Undo2}
+          label={automaticInShort}
+          spoken={automatic}
+          onPress={() => sharing.returnToAutomatic(meetupId)}
+        />
+      ) : (
+        <Chip
+          icon={MODE_ICONS[trip.mode]}
+          label={modes[trip.mode]}
+          spoken={modeIs(modes[trip.mode])}
+          onPress={() => open({ kind: 'mode' })}
+        />
+      )}
+      <Chip label={giveTime} onPress={() => open({ kind: 'time' })} />
+      {trip.hasTime && <Chip label={addFive} onPress={() => sharing.addFiveMinutes(meetupId)} />}
+    </View>
+  );
+}
+
+interface ChipProps {
+  label: string;
+  spoken?: string;
+  icon?: Glyph;
+  onPress: () => void;
+}
+
+function Chip({ label, spoken = label, icon, onPress }: ChipProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable aria-label={spoken} onPress={onPress} style={styles.target}>
+      <View style={styles.chip}>
+        {icon && <Icon glyph={icon} size={16} />}
+        <Text variant="label" centered style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  wholeLine: { width: '100%' },
+  half: { paddingHorizontal: space.md },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -space.xs },
+  target: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    minHeight: size.target,
+    paddingVertical: 5,
+    borderRadius: radius.button,
+  },
+  chip: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 5,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.fill,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,42 @@
+import { stageOf } from '@meetup-eta/client/meetup-models';
+import type { View } from '@meetup-eta/core';
+import { useIsFocused } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useClient, useModel } from '../../client-context';
+import type { ScreenProps } from '../../navigation/routes';
+import { EndedMeetup } from './ended-meetup';
+import { LiveMeetup } from './live/live-meetup';
+import { PlannedMeetup } from './plan/planned-meetup';
+import { MeetupSheet } from './sheets/meetup-sheet';
+import { OpenPanelContext, type Panel } from './sheets/panel';
+import { UnknownMeetup } from './unknown-meetup';
+
+export function MeetupScreen({ route }: ScreenProps<'Meetup'>): ReactElement {
+  const view = useModel((client) => client.meetups.get(route.params.meetupId));
+  if (!view) return <UnknownMeetup />;
+  const stage = stageOf(view);
+  // A sheet opened in one stage may make no sense in the next.
+  return stage === 'ended' ? (
+    <EndedMeetup view={view} />
+  ) : (
+    <CurrentMeetup key={stage} view={view} />
+  );
+}
+
+function CurrentMeetup({ view }: { view: View }): ReactElement {
+  const { leaveBy } = useClient();
+  const [panel, open] = useState<Panel | null>(null);
+  const isFocused = useIsFocused();
+  const { id } = view.meetup;
+
+  useEffect(() => {
+    void leaveBy.refresh(id);
+  }, [leaveBy, id]);
+
+  return (
+    <OpenPanelContext value={open}>
+      {view.me.joinedLive ? <LiveMeetup view={view} /> : <PlannedMeetup view={view} />}
+      {panel && isFocused && <MeetupSheet panel={panel} view={view} />}
+    </OpenPanelContext>
+  );
+}

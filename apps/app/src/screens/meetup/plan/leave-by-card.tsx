@@ -1,0 +1,75 @@
+import { type Hindrance, leaveByModel } from '@meetup-eta/client/meetup-models';
+import type { Meetup, MeetupId } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import Pencil from 'lucide-react-native/icons/pencil';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useClient } from '../../../client-context';
+import { Button, ButtonRow, grow } from '../../../ui/button';
+import { Card } from '../../../ui/card';
+import { IconButton } from '../../../ui/icon-button';
+import { Text } from '../../../ui/text';
+import { space } from '../../../ui/theme';
+import { BigTime } from '../big-time';
+import { TravelModes } from '../travel-modes';
+import { useRemedies } from '../use-remedies';
+
+export function LeaveByCard({ meetup }: { meetup: Meetup }): ReactElement | null {
+  const model = leaveByModel(useClient(), meetup);
+  const { give_minutes: minutes } = useRemedies(meetup.id);
+  if (!model) return null;
+  const { label, time, sum, basis, hindrance } = model;
+  return (
+    <Card tone="accent" style={styles.card}>
+      <View>
+        <BigTime
+          label={label}
+          labelColor="accent"
+          time={time ?? words.time.none}
+          spokenTime={time ?? words.leaveBy.unavailable}
+          color={time ? 'text' : 'muted'}
+        />
+        {hindrance ? (
+          <Help hindrance={hindrance} meetupId={meetup.id} />
+        ) : (
+          <View style={styles.sum}>
+            <View style={styles.texts}>
+              <Text variant="caption">{sum}</Text>
+              <Text variant="small" color="muted">
+                {basis}
+              </Text>
+            </View>
+            <IconButton icon={Pencil} color="muted" {...minutes} />
+          </View>
+        )}
+      </View>
+      <TravelModes meetupId={meetup.id} />
+    </Card>
+  );
+}
+
+/** Whatever stands in the way, minutes can be typed instead. */
+function Help({ hindrance, meetupId }: { hindrance: Hindrance; meetupId: MeetupId }): ReactElement {
+  const remedies = useRemedies(meetupId);
+  return (
+    <>
+      <Text variant="label">{hindrance.title}</Text>
+      <Text variant="caption" style={styles.message}>
+        {hindrance.message}
+      </Text>
+      <ButtonRow>
+        <Button compact style={grow} {...remedies[hindrance.remedy]} />
+        {hindrance.remedy !== 'give_minutes' && (
+          <Button kind="plain" compact style={grow} {...remedies.give_minutes} />
+        )}
+      </ButtonRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, padding: space.xl },
+  sum: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
+  texts: { flex: 1 },
+  message: { marginBottom: space.md },
+});

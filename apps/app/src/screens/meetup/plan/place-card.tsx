@@ -1,0 +1,32 @@
+import type { Meetup } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import type { ReactElement } from 'react';
+import { Button } from '../../../ui/button';
+import { ListCard } from '../../../ui/card';
+import { ListRow } from '../../../ui/list-row';
+import { useOpenPanel } from '../sheets/panel';
+
+export function PlaceCard({ meetup }: { meetup: Meetup }): ReactElement {
+  const open = useOpenPanel();
+  return (
+    <ListCard>
+      <ListRow
+        strong
+        icon={MapPin}
+        title={meetup.destName}
+        subtitle={meetup.destAddress}
+        trailing={
+          <Button
+            kind="plain"
+            compact
+            label={words.meetup.map}
+            onPress={() => open({ kind: 'map' })}
+          />
+        }
+      />
+      {meetup.note && <ListRow icon={MessageSquare} title={meetup.note} />}
+    </ListCard>
+  );
+}

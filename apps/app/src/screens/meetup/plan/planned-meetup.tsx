@@ -1,0 +1,95 @@
+import { describeGoingLive } from '@meetup-eta/client/meetup-models';
+import type { Meetup, View } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import Lock from 'lucide-react-native/icons/lock';
+import Radio from 'lucide-react-native/icons/radio';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { useClient } from '../../../client-context';
+import { GuestOffers } from '../../../guest/guest-offers';
+import { Banner, FailureBanner } from '../../../ui/banner';
+import { Button } from '../../../ui/button';
+import { ListCard } from '../../../ui/card';
+import { Footnote } from '../../../ui/footnote';
+import { ListRow } from '../../../ui/list-row';
+import { Screen } from '../../../ui/screen';
+import { useAction } from '../../../use-action';
+import { MeetupActions, MeetupHeader } from '../meetup-header';
+import { Reminder } from '../reminder';
+import { useOpenPanel } from '../sheets/panel';
+import { useAddToCalendar } from '../use-add-to-calendar';
+import { LeaveByCard } from './leave-by-card';
+import { PlaceCard } from './place-card';
+
+/** A meetup without its people: scheduled, or live and not yet joined. */
+export function PlannedMeetup({ view }: { view: View }): ReactElement {
+  const client = useClient();
+  const open = useOpenPanel();
+  const { meetup, savedCount } = view;
+  const isLive = meetup.state === 'live';
+  return (
+    <Screen
+      actions={<MeetupActions meetupId={meetup.id} />}
+      footer={isLive ? <JoinNow meetup={meetup} /> : <AddToCalendar meetup={meetup} />}
+    >
+      <MeetupHeader view={view} />
+      {isLive && (
+        <Banner
+          tone="arrived"
+          icon={Radio}
+          title={words.meetup.liveNow}
+          message={words.meetup.joinToSee}
+        />
+      )}
+      <LeaveByCard meetup={meetup} />
+      {meetup.mode === 'scheduled' && <Reminder meetup={meetup} />}
+      <PlaceCard meetup={meetup} />
+      {savedCount !== undefined && (
+        <ListCard>
+          <ListRow
+            icon={Users}
+            title={words.meetup.saved(savedCount)}
+            trailing={
+              <Button
+                kind="plain"
+                compact
+                label={words.meetup.startNow}
+                onPress={() => open({ kind: 'question', topic: { about: 'starting' } })}
+              />
+            }
+          />
+        </ListCard>
+      )}
+      {!isLive && <Footnote icon={Lock} text={describeGoingLive(client, view)} />}
+      <GuestOffers />
+    </Screen>
+  );
+}
+
+function JoinNow({ meetup }: { meetup: Meetup }): ReactElement {
+  const { meetups } = useClient();
+  const join = useAction(() => meetups.joinLive(meetup.id));
+  return (
+    <>
+      <FailureBanner failure={join.failure} />
+      <Button label={words.common.joinNow} busy={join.busy} onPress={join.run} />
+    </>
+  );
+}
+
+function AddToCalendar({ meetup }: { meetup: Meetup }): ReactElement {
+  const add = useAddToCalendar(meetup);
+  return (
+    <>
+      <FailureBanner failure={add.failure} />
+      <Button
+        kind="secondary"
+        icon={CalendarPlus}
+        label={words.meetup.addToCalendar}
+        busy={add.busy}
+        onPress={add.run}
+      />
+    </>
+  );
+}

@@ -1,0 +1,69 @@
+import { menuModel, RADIUS_CHOICES } from '@meetup-eta/client/meetup-models';
+import type { View } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import ClockPlus from 'lucide-react-native/icons/clock-plus';
+import Crown from 'lucide-react-native/icons/crown';
+import Lock from 'lucide-react-native/icons/lock';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { useClient } from '../../../client-context';
+import { FailureBanner } from '../../../ui/banner';
+import { ListCard, Section } from '../../../ui/card';
+import { ListRow } from '../../../ui/list-row';
+import { Segmented } from '../../../ui/segmented';
+import { Text } from '../../../ui/text';
+import { Toggle } from '../../../ui/toggle';
+import { useAction } from '../../../use-action';
+import { useOpenPanel } from './panel';
+
+const { menu } = words;
+const RADII = RADIUS_CHOICES.map((value) => ({ value, label: menu.radius.metres(value) }));
+
+export function HostControls({ view }: { view: View }): ReactElement {
+  const client = useClient();
+  const open = useOpenPanel();
+  const { id, locked, arrivalRadius } = view.meetup;
+  const { isLive, hasOthers, closes } = menuModel(client, view);
+  const change = useAction((call: () => Promise<void>) => call());
+  return (
+    <>
+      <FailureBanner failure={change.failure} />
+      <ListCard>
+        <Toggle
+          icon={Lock}
+          title={menu.lock}
+          subtitle={menu.lockHint}
+          value={locked}
+          onChange={(value) => change.run(() => client.meetups.edit(id, { locked: value }))}
+        />
+        <ListRow
+          icon={RefreshCw}
+          title={menu.replaceCode.label}
+          onPress={() => open({ kind: 'question', topic: { about: 'replacing_code' } })}
+        />
+        {isLive && (
+          <ListRow
+            icon={ClockPlus}
+            title={menu.extend.label}
+            subtitle={closes}
+            onPress={() => change.run(() => client.meetups.extend(id))}
+          />
+        )}
+        {hasOthers && (
+          <ListRow icon={Crown} title={menu.handOver.people} subtitle={menu.handOver.hint} />
+        )}
+      </ListCard>
+      <Section title={menu.radius.label}>
+        <Segmented<number>
+          label={menu.radius.label}
+          options={RADII}
+          value={arrivalRadius}
+          onChange={(value) => change.run(() => client.meetups.edit(id, { arrivalRadius: value }))}
+        />
+        <Text variant="small" color="muted">
+          {menu.radius.message}
+        </Text>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import type { Client } from '@meetup-eta/client';
+import { personDetailsOf, questionOn } from '@meetup-eta/client/meetup-models';
+import type { View } from '@meetup-eta/core';
+import { nameOf, words } from '@meetup-eta/wording';
+import type { ComponentProps, ReactElement } from 'react';
+import { useClient } from '../../../client-context';
+import { Sheet } from '../../../ui/sheet';
+import { DestinationMapSheet } from '../../map/destination-map-sheet';
+import { Answers } from './answers';
+import { HostControls } from './host-controls';
+import { Menu } from './menu';
+import { MinutesForm } from './minutes-form';
+import { ModeChoice } from './mode-choice';
+import { type Panel, useOpenPanel } from './panel';
+import { PersonDetails } from './person-details';
+import { TimeForm } from './time-form';
+
+/** One sheet whose content changes, since iOS cannot present one while another is closing. */
+export function MeetupSheet({ panel, view }: { panel: Panel; view: View }): ReactElement {
+  const client = useClient();
+  const open = useOpenPanel();
+  const close = (): void => open(null);
+  if (panel.kind === 'map') return <DestinationMapSheet meetup={view.meetup} onClose={close} />;
+  return <Sheet {...contentOf(panel, client, view)} onClose={close} />;
+}
+
+function contentOf(
+  panel: Panel,
+  client: Client,
+  view: View,
+): Omit<ComponentProps<typeof Sheet>, 'onClose'> {
+  const { meetup } = view;
+  const { menu, trip } = words;
+  switch (panel.kind) {
+    case 'mode':
+      return {
+        title: trip.mode,
+        message: trip.modeMessage,
+        children: <ModeChoice meetup={meetup} />,
+      };
+    case 'time':
+      return {
+        title: trip.giveTime,
+        message: trip.giveTimeMessage,
+        children: <TimeForm meetup={meetup} />,
+      };
+    case 'minutes':
+      return {
+        title: words.hindrance.transit.title,
+        children: <MinutesForm meetupId={meetup.id} />,
+      };
+    case 'hosting':
+      return { title: menu.hosting, children: <HostControls view={view} /> };
+    case 'person': {
+      const details = personDetailsOf(client, view, panel.id);
+      if (!details) return { title: words.timeline.gone };
+      return { title: details.row.name, children: <PersonDetails {...details} /> };
+    }
+    case 'question': {
+      const { title, message, answers } = questionOn(panel.topic, client, view);
+      return { title, message, children: <Answers meetupId={meetup.id} answers={answers} /> };
+    }
+    default:
+      return { title: nameOf(meetup), children: <Menu view={view} /> };
+  }
+}

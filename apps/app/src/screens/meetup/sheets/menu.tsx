@@ -1,0 +1,83 @@
+import { menuModel, type Topic } from '@meetup-eta/client/meetup-models';
+import type { View } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import { useNavigation } from '@react-navigation/native';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import CircleStop from 'lucide-react-native/icons/circle-stop';
+import Eye from 'lucide-react-native/icons/eye';
+import LogOut from 'lucide-react-native/icons/log-out';
+import MapIcon from 'lucide-react-native/icons/map';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import { useClient } from '../../../client-context';
+import { Banner, FailureBanner } from '../../../ui/banner';
+import { ListCard } from '../../../ui/card';
+import { ListRow } from '../../../ui/list-row';
+import { openDirections } from '../../map/directions';
+import { useAddToCalendar } from '../use-add-to-calendar';
+import { useOpenPanel } from './panel';
+
+const { menu } = words;
+
+export function Menu({ view }: { view: View }): ReactElement {
+  const client = useClient();
+  const navigation = useNavigation();
+  const open = useOpenPanel();
+  const { meetup } = view;
+  const { isHost, canAddToCalendar, endLabel } = menuModel(client, view);
+  const add = useAddToCalendar(meetup);
+  const ask = (topic: Topic) => (): void => open({ kind: 'question', topic });
+  const goTo = (screen: 'Edit' | 'WhatsShared') => (): void => {
+    open(null);
+    navigation.navigate(screen, { meetupId: meetup.id });
+  };
+  return (
+    <>
+      {client.isOffline && <Banner tone="warning" icon={WifiOff} message={menu.needsConnection} />}
+      <FailureBanner failure={add.failure} />
+      <ListCard>
+        <ListRow
+          icon={Navigation}
+          title={words.meetup.directions}
+          onPress={() => openDirections(meetup)}
+        />
+        <ListRow icon={MapIcon} title={words.meetup.map} onPress={() => open({ kind: 'map' })} />
+        {canAddToCalendar && (
+          <ListRow icon={CalendarPlus} title={words.meetup.addToCalendar} onPress={add.run} />
+        )}
+        <ListRow icon={Eye} title={words.whatsShared.title} onPress={goTo('WhatsShared')} />
+      </ListCard>
+      {isHost && (
+        <ListCard>
+          <ListRow icon={Pencil} title={menu.edit} onPress={goTo('Edit')} />
+          <ListRow
+            chevron
+            icon={SlidersHorizontal}
+            title={menu.hosting}
+            onPress={() => open({ kind: 'hosting' })}
+          />
+        </ListCard>
+      )}
+      <ListCard>
+        <ListRow
+          icon={CalendarX}
+          title={menu.cantMakeIt.label}
+          onPress={ask({ about: 'cant_make_it' })}
+        />
+        <ListRow icon={LogOut} title={menu.leave.label} onPress={ask({ about: 'leaving' })} />
+        {isHost && (
+          <ListRow
+            color="danger"
+            icon={CircleStop}
+            title={endLabel}
+            onPress={ask({ about: 'ending' })}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}

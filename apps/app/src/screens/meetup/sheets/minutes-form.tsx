@@ -1,0 +1,49 @@
+import { readTravelMinutes } from '@meetup-eta/client/meetup-models';
+import type { MeetupId } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import { type ReactElement, useState } from 'react';
+import { useClient } from '../../../client-context';
+import { Button } from '../../../ui/button';
+import { TextField } from '../../../ui/text-field';
+import { useOpenPanel } from './panel';
+
+const { trip } = words;
+
+export function MinutesForm({ meetupId }: { meetupId: MeetupId }): ReactElement {
+  const { sharing, trips } = useClient();
+  const open = useOpenPanel();
+  const { mode, givenTravelMinutes } = trips.get(meetupId);
+  const [text, setText] = useState(String(givenTravelMinutes ?? ''));
+  const [problem, setProblem] = useState<string | null>(null);
+
+  const give = (minutes: number | null): void => {
+    sharing.giveTravelMinutes(meetupId, minutes);
+    open(null);
+  };
+  const submit = (): void => {
+    const read = readTravelMinutes(text);
+    if ('problem' in read) setProblem(read.problem);
+    else give(read.minutes);
+  };
+
+  return (
+    <>
+      <TextField
+        label={trip.minutes}
+        hint={trip.minutesHint}
+        inputMode="numeric"
+        value={text}
+        error={problem}
+        onChangeText={(typed) => {
+          setText(typed);
+          setProblem(null);
+        }}
+        onSubmitEditing={submit}
+      />
+      <Button label={trip.useMinutes} onPress={submit} />
+      {givenTravelMinutes !== null && mode !== 'transit' && (
+        <Button kind="secondary" label={trip.estimateInstead} onPress={() => give(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,18 @@
+import type { Topic } from '@meetup-eta/client/meetup-models';
+import type { ProfileId } from '@meetup-eta/core';
+import { createContext, useContext } from 'react';
+
+/** What the Meetup screen's one sheet is showing. */
+export type Panel =
+  | { kind: 'menu' | 'map' | 'mode' | 'time' | 'minutes' | 'hosting' }
+  | { kind: 'person'; id: ProfileId }
+  | { kind: 'question'; topic: Topic };
+
+type OpenPanel = (panel: Panel | null) => void;
+
+export const OpenPanelContext = createContext<OpenPanel>(() => {});
+
+/** Null closes the sheet. */
+export function useOpenPanel(): OpenPanel {
+  return useContext(OpenPanelContext);
+}

@@ -1,0 +1,32 @@
+import type { Hindrance } from '@meetup-eta/client/meetup-models';
+import type { MeetupId } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import { useNavigation } from '@react-navigation/native';
+import { useClient } from '../../client-context';
+import { canOpenSystemSettings, openSystemSettings } from '../../platform/system-settings';
+import type { ButtonProps } from '../../ui/button';
+import { useOpenPanel } from './sheets/panel';
+
+/** The button for each thing that can help a device to a time. */
+export function useRemedies(
+  id: MeetupId,
+): Record<Hindrance['remedy'], Pick<ButtonProps, 'label' | 'onPress'>> {
+  const { leaveBy, permissions, sharing } = useClient();
+  const navigation = useNavigation();
+  const open = useOpenPanel();
+  const { accept, allowLocation, giveTime, settings } = words.hindrance;
+  return {
+    accept: { label: accept, onPress: () => sharing.acceptDestination(id) },
+    allow_location: { label: allowLocation, onPress: () => permissions.requestLocation() },
+    settings: {
+      label: settings,
+      onPress: () =>
+        canOpenSystemSettings
+          ? openSystemSettings('location')
+          : navigation.navigate('Drawer', { screen: 'Settings' }),
+    },
+    give_time: { label: giveTime, onPress: () => open({ kind: 'time' }) },
+    give_minutes: { label: words.trip.typeMinutes, onPress: () => open({ kind: 'minutes' }) },
+    retry: { label: words.common.tryAgain, onPress: () => leaveBy.refresh(id) },
+  };
+}

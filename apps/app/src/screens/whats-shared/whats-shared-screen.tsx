@@ -1,0 +1,86 @@
+import { type LastSentModel, lastSentModel } from '@meetup-eta/client/meetup-models';
+import { words } from '@meetup-eta/wording';
+import Radar from 'lucide-react-native/icons/radar';
+import Server from 'lucide-react-native/icons/server';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useModel } from '../../client-context';
+import type { ScreenProps } from '../../navigation/routes';
+import { Card, Section } from '../../ui/card';
+import { type Glyph, Icon } from '../../ui/icon';
+import { Screen } from '../../ui/screen';
+import { Text } from '../../ui/text';
+import { radius, space, themedStyles, typography } from '../../ui/theme';
+
+const { whatsShared } = words;
+
+export function WhatsSharedScreen({ route }: ScreenProps<'WhatsShared'>): ReactElement {
+  const lastSent = useModel((client) => lastSentModel(client, route.params?.meetupId));
+  const { group, server, device, time } = whatsShared.topics;
+  return (
+    <Screen title={whatsShared.title}>
+      <Text color="muted">{whatsShared.promise}</Text>
+      <Section title={whatsShared.lastMessage}>
+        <Card>
+          {lastSent ? (
+            <Message {...lastSent} />
+          ) : (
+            <Text variant="caption">{whatsShared.nothingSent}</Text>
+          )}
+        </Card>
+      </Section>
+      <Topic icon={Users} {...group} />
+      <Topic icon={Server} {...server} />
+      <Topic icon={Smartphone} {...device} />
+      <Topic icon={Radar} {...time} />
+    </Screen>
+  );
+}
+
+function Message({ text, meaning, sent }: LastSentModel): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <Text variant="strong">{meaning}</Text>
+      <Text variant="small" selectable style={styles.message}>
+        {text}
+      </Text>
+      <Text variant="small" color="muted">
+        {sent}
+      </Text>
+    </>
+  );
+}
+
+function Topic({ icon, title, text }: { icon: Glyph; title: string; text: string }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.topic}>
+      <View style={styles.disc}>
+        <Icon glyph={icon} color="accent" />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="strong" heading={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="muted">
+          {text}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  message: {
+    fontFamily: typography.code.fontFamily,
+    padding: space.md,
+    borderRadius: radius.control,
+    backgroundColor: colors.background,
+  },
+  topic: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, marginTop: space.sm },
+  disc: { padding: 10, borderRadius: radius.round, backgroundColor: colors.accentTint },
+  texts: { flex: 1, gap: 2 },
+}));

@@ -1,0 +1,60 @@
+import { isExpected, type Meetup, type MeetupId, type Status } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import type { Client } from '../client';
+import type { EtaSource } from '../sharing/eta';
+import type { TravelMode } from '../storage/records';
+import { type Hindrance, hindranceToSharing } from './hindrance';
+
+/** Each is a method of `client.sharing`. */
+export type Step = keyof typeof words.trip.steps;
+
+export interface MyTripModel {
+  /** What this member can say next, and which of those is the likely one. */
+  steps: Step[];
+  mainStep: Step | null;
+  /** Whether there is a time to adjust: not while paused, arrived or yet to agree. */
+  isTimed: boolean;
+  hasTime: boolean;
+  isTimeGiven: boolean;
+  mode: TravelMode;
+  /** Whether the shared time would go stale if fixes stopped coming. */
+  needsFixes: boolean;
+  hindrance: Hindrance | null;
+}
+
+const STEPS: Record<Status, Pick<MyTripModel, 'steps' | 'mainStep'>> = {
+  waiting: { steps: ['setOff', 'arrive', 'pause'], mainStep: 'setOff' },
+  on_the_way: { steps: ['arrive', 'pause'], mainStep: 'arrive' },
+  paused: { steps: ['arrive', 'resume'], mainStep: 'resume' },
+  arrived: { steps: ['undoArrival'], mainStep: null },
+};
+
+const AUTOMATIC: (EtaSource | null)[] = ['roads', 'approximate', 'no_fix'];
+
+export function myTripModel(client: Client, meetup: Meetup): MyTripModel {
+  const { status, etaAt } = client.outbox.myStatus(meetup.id) ?? { status: 'waiting', etaAt: null };
+  const { mode, givenEtaAt } = client.trips.get(meetup.id);
+  const source = client.sharing.sourceOf(meetup.id);
+  return {
+    ...STEPS[status],
+    isTimed: isExpected(status) && source !== 'awaits_consent',
+    hasTime: etaAt !== null,
+    isTimeGiven: givenEtaAt !== null,
+    mode,
+    needsFixes: status === 'on_the_way' && AUTOMATIC.includes(source),
+    hindrance: hindranceToSharing(client, meetup),
+  };
+}
+
+const NOTES: Partial<Record<EtaSource, string>> = {
+  approximate: words.time.approx,
+  given_time: words.timeline.givenByMe,
+  no_fix: words.timeline.noFix,
+};
+
+/** What one's own row says that the others' copies of it cannot. */
+export function myNotesOf(client: Client, id: MeetupId): string[] {
+  const source = client.sharing.sourceOf(id);
+  const notes = [source && NOTES[source], client.outbox.isHeldUp(id) && words.timeline.notSent];
+  return notes.filter((note) => typeof note === 'string');
+}
