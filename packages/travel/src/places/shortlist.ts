@@ -1,9 +1,9 @@
 /** The cheapest few of many, in order, with no two that are the same. */
 export class Shortlist<Item> {
   readonly items: Item[] = [];
+  readonly costs: number[] = [];
   /** What an item must cost less than to get on the list. Checking it first saves making the item. */
   bar = Number.POSITIVE_INFINITY;
-  readonly #costs: number[] = [];
 
   constructor(
     private readonly limit: number,
@@ -13,14 +13,15 @@ export class Shortlist<Item> {
   add(item: Item, cost: number): void {
     if (cost >= this.bar) return;
     const twin = this.items.findIndex((other) => this.isSame(item, other));
-    if (twin >= 0 && (this.#costs[twin] as number) <= cost) return;
+    if (twin >= 0 && (this.costs[twin] as number) <= cost) return;
     const dropped = twin >= 0 ? twin : this.limit - 1;
     this.items.splice(dropped, 1);
-    this.#costs.splice(dropped, 1);
+    this.costs.splice(dropped, 1);
 
-    const at = this.#costs.filter((other) => other <= cost).length;
+    let at = this.costs.length;
+    while (at > 0 && (this.costs[at - 1] as number) > cost) at--;
     this.items.splice(at, 0, item);
-    this.#costs.splice(at, 0, cost);
-    this.bar = this.#costs[this.limit - 1] ?? Number.POSITIVE_INFINITY;
+    this.costs.splice(at, 0, cost);
+    this.bar = this.costs[this.limit - 1] ?? Number.POSITIVE_INFINITY;
   }
 }

@@ -15,7 +15,8 @@ const USUAL_SPREAD = 100;
 /** One place listed twice: by two sources, as a point and an outline, or once for each platform. */
 export function isTwin(one: Place, other: Place): boolean {
   if (one === other) return true;
-  if (one.name !== other.name) return false;
+  if (one.name.length !== other.name.length) return false;
+  if (one.name.toLowerCase() !== other.name.toLowerCase()) return false;
   const kind = kindOf(one);
   return kind === kindOf(other) && getDistance(one, other) <= (SPREAD[kind] ?? USUAL_SPREAD);
 }

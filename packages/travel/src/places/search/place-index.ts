@@ -17,6 +17,7 @@ const PENALTY = {
 } as const;
 
 const MAX_LETTERS_COUNTED = 6;
+const WORDS_REMEMBERED = 24;
 const PLACES_PER_STEP = 50;
 
 export type OnMatch = (place: Place, cost: number) => void;
@@ -33,6 +34,8 @@ interface Label {
 interface WordCosts {
   inName: Uint8Array;
   inAddress: Uint8Array;
+  /** The labels that have it in their name. */
+  named: number[];
   isFiller: boolean;
 }
 
@@ -43,6 +46,8 @@ export class PlaceIndex {
   readonly #wholeNames = new Lexicon();
   readonly #nameWords = new Lexicon();
   readonly #addressWords = new Lexicon();
+  /** A keystroke changes one word, so the others need not be looked up again. */
+  readonly #recent = new Map<string, WordCosts>();
 
   private constructor(readonly places: readonly Place[]) {}
 
@@ -95,40 +100,46 @@ export class PlaceIndex {
         onMatch(place, cost - COST.exact + penalty + rest * PENALTY.letterNotTyped);
       }
     });
-    const candidates: number[] = [];
-    const costs = words.map((word) => this.#costsOf(word, words.length > 1, candidates));
+    const typed = words.map((word) => this.#costsOf(word));
     const seen = new Uint8Array(this.#labels.length);
-    for (let at = 0; at < candidates.length; at++) {
-      const id = candidates[at] as number;
-      if (seen[id]) continue;
-      seen[id] = 1;
-      const label = this.#labels[id] as Label;
-      const cost = costOf(id, label, costs);
-      if (cost !== null) onMatch(label.place, cost);
+    for (const { named, isFiller } of typed) {
+      if (isFiller && words.length > 1) continue;
+      for (let at = 0; at < named.length; at++) {
+        const id = named[at] as number;
+        if (seen[id]) continue;
+        seen[id] = 1;
+        const label = this.#labels[id] as Label;
+        const cost = costOf(id, label, typed);
+        if (cost !== null) onMatch(label.place, cost);
+      }
     }
   }
 
-  #costsOf(word: string, mayBeAddress: boolean, candidates: number[]): WordCosts {
-    const filler = mayBeAddress && isFiller(word);
-    const costsIn = (lexicon: Lexicon, found: number[] | null): Uint8Array => {
-      const costs = new Uint8Array(this.#labels.length);
-      const keepCheapest: Visit = (ids, cost) => {
-        for (let at = 0; at < ids.length; at++) {
-          const id = ids[at] as number;
-          const known = costs[id] as number;
-          if (known === 0) found?.push(id);
-          if (known === 0 || cost < known) costs[id] = cost;
-        }
-      };
-      lexicon.match(word, keepCheapest);
-      for (const form of otherFormsOf(word)) lexicon.matchExactly(form, keepCheapest);
-      return costs;
+  #costsOf(word: string): WordCosts {
+    const known = this.#recent.get(word);
+    if (known) return known;
+    if (this.#recent.size === WORDS_REMEMBERED) this.#recent.clear();
+    const [inName, named] = this.#costsIn(this.#nameWords, word);
+    const [inAddress] = this.#costsIn(this.#addressWords, word);
+    const costs = { inName, named, inAddress, isFiller: isFiller(word) };
+    this.#recent.set(word, costs);
+    return costs;
+  }
+
+  #costsIn(lexicon: Lexicon, word: string): [costs: Uint8Array, found: number[]] {
+    const costs = new Uint8Array(this.#labels.length);
+    const found: number[] = [];
+    const keepCheapest: Visit = (ids, cost) => {
+      for (let at = 0; at < ids.length; at++) {
+        const id = ids[at] as number;
+        const known = costs[id] as number;
+        if (known === 0) found.push(id);
+        if (known === 0 || cost < known) costs[id] = cost;
+      }
     };
-    return {
-      inName: costsIn(this.#nameWords, filler ? null : candidates),
-      inAddress: mayBeAddress ? costsIn(this.#addressWords, null) : new Uint8Array(0),
-      isFiller: filler,
-    };
+    lexicon.match(word, keepCheapest);
+    for (const form of otherFormsOf(word)) lexicon.matchExactly(form, keepCheapest);
+    return [costs, found];
   }
 }
 
@@ -141,9 +152,9 @@ function costOf(id: number, label: Label, words: WordCosts[]): number | null {
     const word = words[at] as WordCosts;
     const asName = word.inName[id];
     const asAddress = word.inAddress[id];
-    const isName = asName && (!asAddress || asName <= asAddress);
+    const isName = asName && (!asAddress || asName <= asAddress || words.length === 1);
     const wordCost = isName ? asName : asAddress;
-    if (word.isFiller && wordCost !== COST.exact) cost += PENALTY.filler;
+    if (word.isFiller && words.length > 1 && wordCost !== COST.exact) cost += PENALTY.filler;
     else if (!wordCost) return null;
     else {
       cost += wordCost - COST.exact + (isName ? 0 : PENALTY.wordInAddress);

@@ -17,6 +17,7 @@ const MAX_WORDS = 16;
 const MAX_WORD_LENGTH = 64;
 const MAX_PARTS = 6;
 const UNKNOWN_HOUSE_PENALTY = 4;
+const REPEAT_PENALTY = 1.5;
 
 /** Best first. While nothing has every word, the query loses its last line or comma-separated part. */
 export function search(indexes: readonly PlaceIndex[], text: string, limit: number): Match[] {
@@ -38,7 +39,7 @@ export function search(indexes: readonly PlaceIndex[], text: string, limit: numb
 }
 
 function matchAll(indexes: readonly PlaceIndex[], words: string[], limit: number): Match[] {
-  const best = new Shortlist<Match>(limit, (one, other) => isTwin(one.place, other.place));
+  const best = new Shortlist<Match>(limit * 2, (one, other) => isTwin(one.place, other.place));
   for (const index of indexes) {
     index.match(words, (place, cost) => {
       if (cost < best.bar) best.add({ place, isLoose: false }, cost);
@@ -52,7 +53,18 @@ function matchAll(indexes: readonly PlaceIndex[], words: string[], limit: number
       });
     }
   }
-  return best.items;
+  return varied(best).slice(0, limit);
+}
+
+/** While a name is half typed, other names are worth more than a Via Roma for every village. */
+function varied({ items, costs }: Shortlist<Match>): Match[] {
+  const names = items.map(({ place }) => wordsOf(place.name).join(''));
+  const costAt = (row: number): number =>
+    (costs[row] as number) + (names.indexOf(names[row] as string) < row ? REPEAT_PENALTY : 0);
+  return items
+    .map((match, row) => ({ match, cost: costAt(row) }))
+    .sort((one, other) => one.cost - other.cost)
+    .map(({ match }) => match);
 }
 
 function houseOn(street: Place, number: string): Place | null {
