@@ -57,7 +57,7 @@ export async function openContext(
     });
   } catch (error) {
     await storage.close();
-    throw error;
+    throw storage.explain(error);
   }
 }
 

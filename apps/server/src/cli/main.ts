@@ -2,6 +2,7 @@
 import { Command } from 'commander';
 import { version } from '../../../../package.json';
 import { SetupError } from '../setup-error';
+import { addDataCommands } from './data-commands';
 import { addPlacesCommand } from './places-command';
 import { addRegionCommands } from './region-commands';
 import { addServeCommand } from './serve-command';
@@ -14,6 +15,7 @@ const program = new Command('meetup-eta')
 addServeCommand(program);
 addRegionCommands(program);
 addPlacesCommand(program);
+addDataCommands(program);
 
 try {
   await program.parseAsync();

@@ -1,10 +1,20 @@
 import type { Command } from 'commander';
 import { startServer } from '../server';
 
+const SETTINGS = `
+Settings come from the environment. These are the main ones; docs/server.md has them all.
+  PORT          8787
+  HOST          127.0.0.1; 0.0.0.0 lets other machines in
+  DATA_DIR      ./data, for the database and regions
+  PUBLIC_URL    the address in invitations, such as https://meet.example.org
+  DATABASE_URL  postgres://..., in place of SQLite
+  TRUST_PROXY   how many proxies stand in front, or their addresses`;
+
 export function addServeCommand(program: Command): void {
   program
     .command('serve')
-    .description('serve the API, the socket and the web app on one port')
+    .description('Serve the API, the socket and the web app on one port.')
+    .addHelpText('after', SETTINGS)
     .action(async () => {
       const server = await startServer({ env: process.env });
       for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close());

@@ -62,6 +62,12 @@ export async function openPostgres(url: string): Promise<Storage> {
     // PostgreSQL reuses the space of deleted rows in its own time.
     async scrub() {},
     isOutage,
+    explain: (error) =>
+      error instanceof pg.DatabaseError
+        ? new SetupError(
+            `PostgreSQL says: ${error.message}. DATABASE_URL must name a database that this user owns and only meetup-eta uses.`,
+          )
+        : error,
     async close() {
       await channel?.close();
       await pool.end();

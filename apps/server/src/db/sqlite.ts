@@ -44,9 +44,14 @@ export function openSqlite(file: string): Storage {
     async scrub() {
       await sql`pragma wal_checkpoint(truncate)`.execute(db);
     },
-    isOutage: (error) => error instanceof Sqlite.SqliteError && OUTAGE.test(error.code),
+    isOutage,
+    explain: (error) => (isOutage(error) ? explain(error as Error, file) : error),
     close: () => db.destroy(),
   };
+}
+
+function isOutage(error: unknown): boolean {
+  return error instanceof Sqlite.SqliteError && OUTAGE.test(error.code);
 }
 
 /** Zero for a database that meetup-eta has never written. */

@@ -28,5 +28,7 @@ export interface Storage {
   scrub(): Promise<void>;
   /** Whether an error means that the database is away, full or busy, and may come back. */
   isOutage(error: unknown): boolean;
+  /** Turns a failure at start into a `SetupError`, where the operator can put it right. */
+  explain(error: unknown): unknown;
   close(): Promise<void>;
 }

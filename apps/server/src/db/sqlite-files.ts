@@ -1,0 +1,80 @@
+import { closeSync, existsSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
+import Sqlite from 'better-sqlite3';
+import { SetupError } from '../setup-error';
+import { formatOf } from './sqlite';
+
+function withFile<T>(file: string, readonly: boolean, use: (connection: Sqlite.Database) => T): T {
+  const connection = new Sqlite(file, { readonly, fileMustExist: true, timeout: 1000 });
+  try {
+    return use(connection);
+  } finally {
+    connection.close();
+  }
+}
+
+/** Whether meetup-eta wrote this file, and it is undamaged. */
+export function isSoundDatabase(file: string): boolean {
+  try {
+    return withFile(
+      file,
+      true,
+      (db) => formatOf(db) > 0 && db.pragma('quick_check', { simple: true }) === 'ok',
+    );
+  } catch {
+    return false;
+  }
+}
+
+/** A copy as of one moment, whatever is written meanwhile. It holds no trace of deleted rows. */
+export function snapshot(file: string, emptyTarget: string): void {
+  withFile(file, true, (db) => db.prepare('vacuum into ?').run(emptyTarget));
+}
+
+/** Folds the write-ahead log into the file, which SQLite allows only if nobody else has it open. */
+export function requireClosed(file: string): void {
+  if (!existsSync(file)) return;
+  try {
+    withFile(file, false, (db) => db.pragma('journal_mode = delete'));
+  } catch (error) {
+    // A damaged file is no obstacle: it is what a restore is for.
+    if ((error as NodeJS.ErrnoException).code !== 'SQLITE_BUSY') return;
+    throw new SetupError(`A server is using ${file}. Stop it first.`);
+  }
+}
+
+const SUFFIXES = ['', '-wal', '-shm'];
+
+export function moveDatabase(from: string, to: string): void {
+  for (const suffix of SUFFIXES) {
+    if (existsSync(from + suffix)) renameSync(from + suffix, to + suffix);
+    else rmSync(to + suffix, { force: true });
+  }
+}
+
+/** Lends an empty, private file beside `file`, and removes it unless `use` has moved it. */
+export async function withDraft<T>(file: string, use: (draft: string) => Promise<T>): Promise<T> {
+  const draft = `${file}.${process.pid}.partial`;
+  try {
+    closeSync(openSync(draft, 'w', 0o600));
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    throw new SetupError(`Cannot write ${file} (${code}). Name a place in a writable folder.`);
+  }
+  try {
+    return await use(draft);
+  } catch (error) {
+    if ((error as NodeJS.ErrnoException).code !== 'SQLITE_FULL') throw error;
+    throw new SetupError(`There is no room for ${file}. Free some disk space and try again.`);
+  } finally {
+    for (const suffix of SUFFIXES) rmSync(draft + suffix, { force: true });
+  }
+}
+
+/** Puts a finished draft in place, as one file that is all on disk. */
+export function publishDraft(draft: string, file: string): void {
+  requireClosed(draft);
+  const descriptor = openSync(draft, 'r+');
+  fsyncSync(descriptor);
+  closeSync(descriptor);
+  moveDatabase(draft, file);
+}
