@@ -1,7 +1,7 @@
 import { HOUR, type Instant } from '@meetup-eta/core';
 import { type Formats, format } from '@meetup-eta/wording';
 
-const DIGITS = /^([^\p{Nd}~]*)(~?\p{Nd}+\D{1,3}\p{Nd}+)(\D*)$/u;
+const DIGITS = /^(\D*?)(~?\p{Nd}+\D{1,3}\p{Nd}+)(\D*)$/u;
 
 /** "7:42 PM" or "下午7:42" in three parts, so that the digits can be drawn larger than the rest. */
 export function splitClock(text: string): { before: string; digits: string; after: string } {
