@@ -112,5 +112,6 @@ function explained(error: unknown, name: string, count: number): unknown {
   // The parser's errors have no code. A full disk's has.
   if (code || error instanceof SourceError) return error;
   const where = count > 0 ? ` after place ${count}` : '';
-  return new SourceError(`${name} is not valid JSON${where}: ${message}`);
+  const fault = message.replace(/ (?:at chunk position|in state) .*/, '');
+  return new SourceError(`${name} is not valid JSON${where}: ${fault}.`);
 }
