@@ -93,6 +93,10 @@ const WRITTEN = [
   ['Statue - -22.9519, -43.2105', RIO],
   ['Tower - 48.8583, 2.2945', TOWER],
   ['S 22.9519 W 43.2105', RIO],
+  ['-22.9519, 43.2105 W', RIO],
+  ['S22.9519, -43.2105', RIO],
+  ['48.8583, 2.29', [48.8583, 2.29]],
+  ["48.8583, 2.2945 s'il vous plaît", TOWER],
   [`22°57'06.8"S 43°12'37.8"W`, RIO],
 ];
 
@@ -139,6 +143,8 @@ describe('pasted text', () => {
     ['https://www.google.com/maps/place/X/@48.1,2.1,9z/data=!3d98.1!4d2.1', 'outOfRange'],
     ['48,8583', 'ambiguous'],
     ['48,858,2', 'ambiguous'],
+    ['48.8583 W 2.2945', 'ambiguous'],
+    ['48.8583, 2.2945 S', 'ambiguous'],
     ['- 22.9519, 43.2105', 'ambiguous'],
     ['48.8583 N, 2.2945 N', 'ambiguous'],
     ['-48.8583 N, 2.2945 E', 'ambiguous'],

@@ -20,19 +20,30 @@ const LETTERED_ANGLES = [
 ];
 const MARKED_ANGLE = `${DEGREES} ?°(?: ?${SIXTIETHS} ?'(?: ?${SIXTIETHS} ?")?)?`;
 
-function pairOf(half: string, between: string): RegExp {
-  return new RegExp(`${START}(${half})${between}(${half})${END}`, 'giu');
+function letteredPair(half: string): RegExp {
+  return new RegExp(`${START}(${half})${BETWEEN}?(${half})${END}`, 'giu');
 }
 
 const LETTERED_PAIRS = LETTERED_ANGLES.flatMap((angle) => [
-  pairOf(`${SIGN}${angle} ?${HEMISPHERE}`, `${BETWEEN}?`),
-  pairOf(`${HEMISPHERE} ?${SIGN}${angle}`, `${BETWEEN}?`),
+  letteredPair(`${SIGN}${angle} ?${HEMISPHERE}`),
+  letteredPair(`${HEMISPHERE} ?${SIGN}${angle}`),
 ]);
-/** Three decimals tell coordinates in a message from times and prices. */
-const UNLETTERED_PAIRS = [
-  pairOf(`${SIGN}${MARKED_ANGLE}`, BETWEEN),
-  pairOf(String.raw`${SIGN}\d{1,3}\.\d{3,}`, BETWEEN),
-  pairOf(String.raw`${SIGN}\d{1,3},\d{3,}`, BETWEEN),
+
+/** Perhaps with one hemisphere. In the middle of a sentence, a small "e" or "s" is a word. */
+function barePair(first: string, second: string = first): RegExp {
+  const letter = String.raw`(?:${HEMISPHERE}(?!['\p{L}])|[nsew](?=[.,)]|$))`;
+  const half = (angle: string): string => `((?:[NSEW] ?)?${SIGN}${angle}(?: ?${letter})?)`;
+  return new RegExp(`${START}${half(first)}${BETWEEN}${half(second)}${END}`, 'gu');
+}
+
+const decimals = (least: number): string => String.raw`\d{1,3}\.\d{${least},}`;
+/** Decimals tell coordinates in a message from times and prices. One number may have lost its zeros. */
+const BARE_PAIRS = [
+  barePair(MARKED_ANGLE),
+  barePair(decimals(3)),
+  barePair(String.raw`\d{1,3},\d{3,}`),
+  barePair(decimals(4), decimals(1)),
+  barePair(decimals(1), decimals(4)),
 ];
 /** Standing alone, rougher numbers count too. A third one is a height. */
 const WHOLE_PAIRS = [
@@ -92,7 +103,7 @@ function readWhole(text: string): Pasted | null {
 }
 
 function readInMessage(text: string): Pasted | null {
-  for (const pattern of [...LETTERED_PAIRS, ...UNLETTERED_PAIRS]) {
+  for (const pattern of [...LETTERED_PAIRS, ...BARE_PAIRS]) {
     // "100 S 200 E, Salt Lake City" is an address.
     const pairs = [...text.matchAll(pattern)].filter(
       ([pair]) => /°|\d[.,: ]\d/.test(pair) || pair === text,
@@ -110,10 +121,10 @@ interface Angle {
 function readPair(firstText = '', secondText = ''): Pasted {
   const first = readAngle(firstText);
   const second = readAngle(secondText);
-  if (!first || !second || (first.axis && first.axis === second.axis)) return problem('ambiguous');
-  return first.axis === 'lon'
-    ? spotAt(second.degrees, first.degrees)
-    : spotAt(first.degrees, second.degrees);
+  if (!first || !second) return problem('ambiguous');
+  if (first.axis === 'lon' && second.axis === 'lat') return spotAt(second.degrees, first.degrees);
+  if (first.axis === 'lon' || second.axis === 'lat') return problem('ambiguous');
+  return spotAt(first.degrees, second.degrees);
 }
 
 /** Null if it contradicts itself. Sixty minutes or seconds come out as NaN, which is out of range. */
