@@ -34,8 +34,12 @@ export function openRegions({ dataDir, valhallaUrl, log, limits }: RegionSetting
   const builder = new FieldBuilder(limits);
   const maps = new MapReader();
   const hasValhalla = findGraphBuilder() !== null;
-  if (!valhallaUrl && !hasValhalla && catalogue.read().networks.length > 0) {
-    log.warn('Valhalla is not installed for this platform, so travel times are approximate.');
+  const atStart = catalogue.read();
+  if (!valhallaUrl && atStart.regions.some((region) => region.hasRoads)) {
+    if (!hasValhalla) log.warn('Travel times are approximate: Valhalla is not installed.');
+    else if (atStart.networks.length === 0) {
+      log.warn('Travel times are approximate: add a region again to build the roads.');
+    }
   }
 
   const roadsAround = (destination: Destination): RoadSource[] => {
