@@ -21,6 +21,10 @@ const STYLES = {
   month: { month: 'long', year: 'numeric' },
   /** Fri */
   weekday: { weekday: 'short' },
+  /** Friday */
+  longWeekday: { weekday: 'long' },
+  /** F */
+  weekdayInitial: { weekday: 'narrow' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Making a formatter costs about as much as a hundred uses of it.
