@@ -5,6 +5,7 @@ import {
   type Instant,
   instantOf,
   isSamePlace,
+  isTimeZone,
   LIVE_BEFORE_START,
   type Meetup,
   problemWithStart,
@@ -30,14 +31,15 @@ export interface Draft {
 const EVENING = { hour: 19, minute: 0 };
 
 export function newDraft(place: PickedPlace, now: Instant): Draft {
-  const timeZone = lookUpZone(place.lat, place.lon);
+  const timeZone = usable(lookUpZone(place.lat, place.lon));
   const start = nextEvening(now, timeZone);
   return { place, timeZone, title: '', note: '', mode: 'now', start, repeatsWeekly: false };
 }
 
 /** A meetup as it stands, to be edited. */
 export function draftOf(meetup: Meetup, now: Instant): Draft {
-  const { mode, timeZone, repeatsWeekly } = meetup;
+  const { mode, repeatsWeekly } = meetup;
+  const timeZone = usable(meetup.timeZone);
   return {
     place: { ...destinationOf(meetup), name: meetup.destName, address: meetup.destAddress },
     timeZone,
@@ -57,18 +59,23 @@ export function draftAgain(past: Meetup, now: Instant): Draft {
   const { hour, minute } = draft.start;
   let { startsAt } = past;
   while (problemWithStart(startsAt, now) === 'too_soon') {
-    startsAt = aWeekAfter(startsAt, past.timeZone);
+    startsAt = aWeekAfter(startsAt, draft.timeZone);
   }
-  return { ...draft, start: { ...wallTimeAt(startsAt, past.timeZone), hour, minute } };
+  return { ...draft, start: { ...wallTimeAt(startsAt, draft.timeZone), hour, minute } };
 }
 
 export function withPlace(draft: Draft, place: PickedPlace): Draft {
   if (isSamePlace(draft.place, place)) return { ...draft, place };
-  return { ...draft, place, timeZone: lookUpZone(place.lat, place.lon) };
+  return { ...draft, place, timeZone: usable(lookUpZone(place.lat, place.lon)) };
 }
 
 export function startOf({ start, timeZone }: Draft): Instant {
   return instantOf(start, timeZone);
+}
+
+/** An old phone may not know a zone's newer name. Its own zone is the likeliest to be that one. */
+function usable(zone: string): string {
+  return isTimeZone(zone) ? zone : new Intl.DateTimeFormat().resolvedOptions().timeZone;
 }
 
 /** The first evening that is far enough off not to be live already. */

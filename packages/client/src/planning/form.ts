@@ -12,6 +12,7 @@ import {
   wallTimeAt,
 } from '@meetup-eta/core';
 import { type Formats, format, words } from '@meetup-eta/wording';
+import { startInWords } from '../models/plan';
 import type { Day } from './day';
 import { type Draft, draftOf, startOf } from './draft';
 import { changesBetween } from './submit';
@@ -78,19 +79,4 @@ function invalidText(draft: Draft): 'title' | 'note' | null {
   const rules = endpoints.editMeetup.body.shape;
   const fields = ['title', 'note'] as const;
   return fields.find((field) => !rules[field].safeParse(draft[field]).success) ?? null;
-}
-
-function startInWords(
-  startsAt: Instant,
-  timeZone: string,
-  formats: Formats,
-): Pick<FormModel, 'when' | 'whenForMe'> {
-  const inWords = (zone: Formats): string =>
-    words.time.dayAndTime(format('day', startsAt, zone), format('time', startsAt, zone));
-  const when = inWords({ ...formats, timeZone });
-  const mine = words.time.yours(
-    format('date', startsAt, formats),
-    format('time', startsAt, formats),
-  );
-  return { when, whenForMe: when === inWords(formats) ? null : mine };
 }

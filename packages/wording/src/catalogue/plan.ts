@@ -1,5 +1,5 @@
 const credits = {
-  geonames: 'GeoNames (CC BY 4.0)',
+  geonames: 'GeoNames\u00a0(CC\u00a0BY\u00a04.0)',
   ourairports: 'OurAirports',
   openstreetmap: '© OpenStreetMap contributors',
 } as const;
@@ -55,16 +55,16 @@ export const picker = {
   recents: 'Recents',
   addFavorite: (name: string) => `Add ${name} to favorites`,
   removeFavorite: (name: string) => `Remove ${name} from favorites`,
-  nothingSaved: 'Any spot will do',
-  nothingSavedExplained:
-    'Search by name, or paste a map link, coordinates or a plus code. Places you star or use wait here for next time.',
+  nothingSaved: 'Find your spot',
+  nothingSavedExplained: 'Places you star or use wait here for next time.',
   unavailable: 'Search unavailable',
   unavailableExplained: 'Favorites, recents and pasted map links still work.',
   noMatch: 'No place by that name here',
+  moreMatches: 'More matches',
   notThere: 'Not the place you mean?',
   paste: 'Paste a map link',
-  pasteExplained:
-    'Copy it from any maps app into the search field. Coordinates and plus codes work too.',
+  pasteExplained: 'Or coordinates, or a plus code',
+  nothingToPaste: 'Copy a link, then paste it into the search field',
   dropPin: 'Drop a pin',
   dropPinExplained: 'Point at the spot on a map',
   placeName: 'Place name',
@@ -128,7 +128,7 @@ export const picker = {
   },
   areas: {
     choose: 'Download an area',
-    chooseExplained: 'Its restaurants, parks and streets, on this device',
+    chooseExplained: 'Its venues, parks and streets',
     title: 'Areas',
     explained:
       'The server sees which area you download. What you search for in it stays on this device.',
@@ -143,7 +143,7 @@ export const picker = {
     remove: (name: string) => `Remove ${name}`,
   },
   credits,
-  creditLine: (sources: string[]) => `Places: ${sources.join(' · ')}`,
+  madeUp: (region: string) => `${region} is made up.`,
 } as const;
 
 /** The destination's map. */
@@ -151,6 +151,7 @@ export const map = {
   of: (name: string) => `Map of ${name}`,
   pinLabel: 'Map. Drag it or use the arrow keys to move the pin.',
   moveUnderPin: 'Move the map until the pin is on the spot.',
+  discardPin: 'Discard this pin?',
   zoomIn: 'Zoom in',
   zoomOut: 'Zoom out',
   directions: 'Directions',

@@ -4,7 +4,7 @@ export const settings = {
   profileSaved: 'Saved',
   leaveBy: {
     buffer: 'Leave-by buffer',
-    explained: 'Minutes to spare, on top of your travel time.',
+    explained: 'In minutes, added to your travel time.',
     less: 'One minute less',
     more: 'One minute more',
     outOfRange: (min: number, max: number) => `Enter a whole number from ${min} to ${max}.`,

@@ -54,7 +54,7 @@ export function DetailsStep(props: DetailsStepProps): ReactElement {
       }
     >
       <View style={styles.form}>
-        {isOffline && (
+        {isOffline && !failure && (
           <Banner
             tone="warning"
             icon={WifiOff}

@@ -1,32 +1,27 @@
 import { words } from '@meetup-eta/wording';
-import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 import { ConfirmSheet } from '../../ui/sheet';
-import { askBeforeUnload } from './ask-before-unload';
 
 interface LeaveGuardProps {
-  hasUnsaved: boolean;
-  question: string;
-  /** While a step covers the form, going back closes that step. */
-  closeStep?: () => void;
+  /** What to ask before leaving, or null while there is nothing to lose. */
+  question: string | null;
+  /** For a step inside a screen: going back closes the step, and the screen stays. */
+  onLeave?: () => void;
 }
 
-/** Asks before the back button, a swipe or a closing tab throws away what was entered. */
-export function LeaveGuard({
-  hasUnsaved,
-  question,
-  closeStep,
-}: LeaveGuardProps): ReactElement | null {
+/** Stands between what was entered and every way back: the button, a swipe, the system's. */
+export function LeaveGuard({ question, onLeave }: LeaveGuardProps): ReactElement | null {
   const navigation = useNavigation();
-  const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
+  const [heldBack, setHeldBack] = useState<{ leave: () => void } | null>(null);
 
-  usePreventRemove(hasUnsaved || closeStep !== undefined, ({ data }) => {
-    if (closeStep) closeStep();
-    else setHeldBack(data.action);
+  usePreventRemove(question !== null || onLeave !== undefined, ({ data }) => {
+    const leave = onLeave ?? (() => navigation.dispatch(data.action));
+    if (question) setHeldBack({ leave });
+    else leave();
   });
-  useEffect(() => (hasUnsaved ? askBeforeUnload() : undefined), [hasUnsaved]);
 
-  if (!heldBack) return null;
+  if (!heldBack || !question) return null;
   return (
     <ConfirmSheet
       destructive
@@ -36,7 +31,7 @@ export function LeaveGuard({
       cancelLabel={words.plan.keepEditing}
       onConfirm={() => {
         setHeldBack(null);
-        navigation.dispatch(heldBack);
+        heldBack.leave();
       }}
       onClose={() => setHeldBack(null)}
     />

@@ -11,6 +11,7 @@ import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useAction } from '../../use-action';
 import { PinStep } from '../map/pin-step';
 import { DestinationPicker } from '../picker/destination-picker';
+import { askBeforeUnload } from './ask-before-unload';
 import { DetailsStep } from './details-step';
 import { LeaveGuard } from './leave-guard';
 
@@ -23,7 +24,7 @@ interface PlanFormProps {
   onDone: () => void;
 }
 
-/** The one form behind Create and Edit. The picker and the map cover it for a step. */
+/** The one form behind Create and Edit. The picker and the map take its place for a step. */
 export function PlanForm({ initial, editing, onSubmit, onDone }: PlanFormProps): ReactElement {
   const [draft, setDraft] = useState(initial);
   const [step, setStep] = useState<'details' | 'picker' | 'pin'>('details');
@@ -32,6 +33,10 @@ export function PlanForm({ initial, editing, onSubmit, onDone }: PlanFormProps):
     await onSubmit(draft);
     setSaved(true);
   });
+  // A pasted or pinned spot took typing too, though it came before the form.
+  const hasUnsaved = !isSaved && (hasChanged(initial, draft) || initial.place.kind === 'spot');
+
+  useEffect(() => (hasUnsaved ? askBeforeUnload() : undefined), [hasUnsaved]);
 
   // After a render, so that the guard has stood down.
   const leave = useEffectEvent(onDone);
@@ -45,29 +50,26 @@ export function PlanForm({ initial, editing, onSubmit, onDone }: PlanFormProps):
     closeStep();
   };
 
+  if (step === 'picker') return <DestinationPicker onPick={pick} onBack={closeStep} />;
+  if (step === 'pin') {
+    return (
+      <PinStep view={pinView(draft.place)} from={draft.place} onPick={pick} onBack={closeStep} />
+    );
+  }
+  const question = editing ? words.plan.discardChanges : words.plan.discardMeetup;
   return (
     <>
-      {step === 'details' && (
-        <DetailsStep
-          draft={draft}
-          editing={editing}
-          submit={submit}
-          onChange={(changes) => {
-            setDraft((current) => ({ ...current, ...changes }));
-            submit.clearFailure();
-          }}
-          onOpen={setStep}
-        />
-      )}
-      {step === 'picker' && <DestinationPicker onPick={pick} />}
-      {step === 'pin' && (
-        <PinStep view={pinView(draft.place)} from={draft.place} onPick={pick} onBack={closeStep} />
-      )}
-      <LeaveGuard
-        hasUnsaved={!isSaved && hasChanged(initial, draft)}
-        question={editing ? words.plan.discardChanges : words.plan.discardMeetup}
-        closeStep={step === 'details' || isSaved ? undefined : closeStep}
+      <DetailsStep
+        draft={draft}
+        editing={editing}
+        submit={submit}
+        onChange={(changes) => {
+          setDraft((current) => ({ ...current, ...changes }));
+          submit.clearFailure();
+        }}
+        onOpen={(next) => !submit.busy && setStep(next)}
       />
+      <LeaveGuard question={hasUnsaved ? question : null} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { DAY } from '@meetup-eta/core';
 import { format } from '@meetup-eta/wording';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
@@ -6,6 +7,9 @@ import { useModel } from '../../client-context';
 import { Button } from '../../ui/button';
 import { size, useColors, useScheme } from '../../ui/theme';
 import type { SystemPickerProps } from './system-picker-props';
+
+/** Android's dialog reads its limits in the phone's zone, a day off at worst. The form checks them. */
+const SLACK = Platform.OS === 'android' ? DAY : 0;
 
 /** iOS draws a control that opens its own popover. Android has only a dialog, so it gets a button. */
 export function SystemPicker(props: SystemPickerProps): ReactElement {
@@ -16,8 +20,8 @@ export function SystemPicker(props: SystemPickerProps): ReactElement {
   const picker = {
     mode,
     value: new Date(value),
-    minimumDate: min === undefined ? undefined : new Date(min),
-    maximumDate: max === undefined ? undefined : new Date(max),
+    minimumDate: min === undefined ? undefined : new Date(min - SLACK),
+    maximumDate: max === undefined ? undefined : new Date(max + SLACK),
     timeZoneName: 'UTC',
     onValueChange: (_event: unknown, picked: Date) => onChange(picked.getTime()),
   };

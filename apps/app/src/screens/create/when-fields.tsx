@@ -73,14 +73,13 @@ function Start({ draft, model, onChange }: Omit<WhenFieldsProps, 'offersNow'>): 
         </View>
       </View>
       <FailureBanner failure={model.startProblem} />
-      {model.whenForMe ? (
+      {!invalid && model.whenForMe && (
         <Banner icon={Globe} title={words.plan.localTime(model.when)} message={model.whenForMe} />
-      ) : (
-        !invalid && (
-          <Text variant="caption" color="muted" style={styles.inWords}>
-            {model.when}
-          </Text>
-        )
+      )}
+      {!invalid && !model.whenForMe && (
+        <Text variant="caption" color="muted" style={styles.inWords}>
+          {model.when}
+        </Text>
       )}
       <ListCard>
         <Toggle

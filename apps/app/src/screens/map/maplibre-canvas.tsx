@@ -7,6 +7,7 @@ import {
   Marker,
 } from '@maplibre/maplibre-react-native';
 import { type ReactElement, useImperativeHandle, useRef } from 'react';
+import { AppState } from 'react-native';
 import { useReducedMotion } from '../../ui/use-reduced-motion';
 import { type MapCanvasProps, ZOOM_RANGE } from './map-canvas';
 import { Pin } from './pin';
@@ -17,6 +18,7 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   const map = useRef<MapRef>(null);
   const camera = useRef<CameraRef>(null);
   const zoom = useRef(view.zoom);
+  const hasShown = useRef(false);
   const duration = useReducedMotion() ? 0 : 250;
   const isOwn = typeof mapStyle !== 'string';
 
@@ -25,9 +27,12 @@ export function MapCanvas(props: MapCanvasProps): ReactElement {
   }));
 
   async function reportDrawn(): Promise<void> {
+    // Counting converts every feature in view, and finds none while Android has the app paused.
+    if (hasShown.current || AppState.currentState !== 'active') return;
     // A third party's style may be all pictures, which have no features to count.
     const features = isOwn ? await map.current?.queryRenderedFeatures().catch(() => {}) : undefined;
-    onDrawn(features?.length !== 0);
+    hasShown.current = features?.length !== 0;
+    onDrawn(hasShown.current);
   }
 
   return (

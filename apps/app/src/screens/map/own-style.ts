@@ -16,7 +16,7 @@ const MAP_INKS = {
     street: '#FFFFFF',
     main: '#FCE0C6',
     mainCasing: '#E9C5A3',
-    path: '#BDB3A1',
+    rail: '#BDB3A1',
   },
   dark: {
     ground: '#1B1E27',
@@ -26,7 +26,7 @@ const MAP_INKS = {
     street: '#383D4C',
     main: '#5E4636',
     mainCasing: '#1B1E27',
-    path: '#4A5061',
+    rail: '#4A5061',
   },
 } satisfies Record<Scheme, Record<string, string>>;
 
@@ -35,22 +35,18 @@ const SOURCE = 'regions';
 /** The server's own tiles in the product's colours. It names no other host, for fonts or anything. */
 export function ownStyle(tileUrl: string, scheme: Scheme): StyleSpecification {
   const ink = MAP_INKS[scheme];
-  const dashed = (layer: LineLayerSpecification, dashes: number[]): LineLayerSpecification => ({
-    ...layer,
-    layout: {},
-    paint: { ...layer.paint, 'line-dasharray': dashes },
-  });
   return {
     version: 8,
     sources: { [SOURCE]: { type: 'vector', tiles: [tileUrl], minzoom: 8, maxzoom: 14 } },
     layers: [
       { id: 'ground', type: 'background', paint: { 'background-color': ink.ground } },
+      shallows(ink.water),
       area('parks', ink.park),
       area('water', ink.water),
       line('waterways', ['stream'], ink.water, 4),
       line('waterways', ['river', 'coast'], ink.water, 14),
-      dashed(line('roads', ['path'], ink.path, 2), [2, 1.5]),
-      dashed(line('roads', ['rail'], ink.path, 4), [4, 2]),
+      line('roads', ['path'], ink.street, 5),
+      line('roads', ['rail'], ink.rail, 3),
       line('roads', ['service'], ink.casing, 11),
       line('roads', ['minor'], ink.casing, 25),
       line('roads', ['major', 'motorway'], ink.mainCasing, 37),
@@ -96,6 +92,31 @@ function line(
         ['zoom'],
         ...byZoom,
       ] as ExpressionSpecification,
+    },
+  };
+}
+
+/** The sea is not filled, so a wash shows its side: OpenStreetMap keeps it to a coastline's right. */
+function shallows(color: string): LayerSpecification {
+  const width = (share: number): ExpressionSpecification => [
+    'interpolate',
+    ['linear'],
+    ['zoom'],
+    10,
+    6 * share,
+    14,
+    22 * share,
+    17,
+    56 * share,
+  ];
+  return {
+    ...line('waterways', ['coast'], color, 0),
+    layout: { 'line-join': 'round' },
+    paint: {
+      'line-color': color,
+      'line-width': width(1),
+      'line-offset': width(0.3),
+      'line-blur': width(0.6),
     },
   };
 }

@@ -5,11 +5,11 @@ import {
   suggestedName,
 } from '@meetup-eta/client/planning';
 import { words } from '@meetup-eta/wording';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { type ReactElement, useRef, useState } from 'react';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
+import { LeaveGuard } from '../create/leave-guard';
 import type { PickingProps } from '../picker/picking';
 import { PlaceNameField } from '../picker/place-name-field';
 import { PlaceMap } from './place-map';
@@ -22,7 +22,8 @@ interface PinStepProps extends PickingProps {
 }
 
 export function PinStep({ view, from, onPick, onBack }: PinStepProps): ReactElement {
-  const [name, setName] = useState(from ? suggestedName(from) : '');
+  const suggested = from ? suggestedName(from) : '';
+  const [name, setName] = useState(suggested);
   const [isShown, setShown] = useState(false);
   const pin = useRef(view.center);
 
@@ -34,7 +35,6 @@ export function PinStep({ view, from, onPick, onBack }: PinStepProps): ReactElem
   return (
     <Screen
       title={words.picker.dropPin}
-      leading={{ icon: ChevronLeft, label: words.common.back, onPress: onBack }}
       footer={<Button label={words.picker.useSpot} disabled={!isShown} onPress={use} />}
     >
       <Text variant="caption" color="muted">
@@ -49,6 +49,7 @@ export function PinStep({ view, from, onPick, onBack }: PinStepProps): ReactElem
         }}
       />
       <PlaceNameField value={name} onChangeText={setName} onSubmitEditing={use} />
+      <LeaveGuard question={name === suggested ? null : words.map.discardPin} onLeave={onBack} />
     </Screen>
   );
 }

@@ -62,7 +62,8 @@ function AreaRow({ area }: { area: AreaChoice }): ReactElement {
     placeCount.toLocaleString(locale),
     Math.ceil(bytes / 1000).toLocaleString(locale),
   );
-  const subtitle = `${region} · ${status === 'available' ? size : wording[status]}`;
+  const state = status === 'available' ? size : wording[status];
+  const subtitle = region === name ? state : `${region} · ${state}`;
 
   if (status === 'saved') {
     return (
@@ -89,7 +90,7 @@ function AreaRow({ area }: { area: AreaChoice }): ReactElement {
       leading={status === 'downloading' ? <Spinner /> : undefined}
       title={name}
       subtitle={subtitle}
-      spokenLabel={`${wording.download(name)}, ${subtitle}`}
+      spokenLabel={`${wording.download(name)} ${subtitle}`}
       onPress={() => finder.downloadArea(id)}
     />
   );

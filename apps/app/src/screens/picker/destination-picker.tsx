@@ -1,7 +1,5 @@
 import { openingView } from '@meetup-eta/client/planning';
 import { words } from '@meetup-eta/wording';
-import Download from 'lucide-react-native/icons/download';
-import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
@@ -11,15 +9,16 @@ import { useModel } from '../../client-context';
 import { Banner } from '../../ui/banner';
 import { ListCard } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
-import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Segmented } from '../../ui/segmented';
-import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
+import { LeaveGuard } from '../create/leave-guard';
 import { PinStep } from '../map/pin-step';
 import { AreasSheet } from './areas-sheet';
 import { NearbyTab } from './nearby-tab';
+import { AreasRow, PasteRow, PinRow } from './other-ways';
 import type { PickingProps } from './picking';
+import { PlaceCredits } from './place-credits';
 import { SavedLists, SavedTab } from './saved-tab';
 import { SearchResults } from './search-results';
 import { useFinder } from './use-finder';
@@ -29,46 +28,29 @@ const TABS = [
   { value: 'nearby', label: words.picker.nearby.tab },
 ] as const;
 
-export function DestinationPicker({ onPick }: PickingProps): ReactElement {
-  const [finder, { bundled, search, areas, credits }] = useFinder();
+interface DestinationPickerProps extends PickingProps {
+  /** Back to the form, where there is one behind it. */
+  onBack?: () => void;
+}
+
+export function DestinationPicker({ onPick, onBack }: DestinationPickerProps): ReactElement {
+  const [finder, { bundled, search, areas }] = useFinder();
   const mapView = useModel(openingView);
   const [tab, setTab] = useState<'saved' | 'nearby'>('saved');
-  const [opened, setOpened] = useState<'map' | 'areas' | null>(null);
-  const field = useRef<TextInput>(null);
-  const close = (): void => setOpened(null);
-  const isTyping = search.query.trim() !== '';
+  const [opened, open] = useState<'map' | 'areas' | null>(null);
+  const close = (): void => open(null);
 
   useLayoutEffect(() => void finder.open(), [finder]);
 
   if (opened === 'map' && mapView) return <PinStep view={mapView} onPick={onPick} onBack={close} />;
 
-  const clear = (): void => {
-    finder.setQuery('');
-    field.current?.focus();
-  };
-  const offersMore = !search.isPasted && (mapView !== null || areas.offersChoice);
-  const showsPlaces = isTyping ? !search.isPasted : tab === 'nearby';
+  const isTyping = search.query.trim() !== '';
+  const pinRow = mapView && <PinRow onPress={() => open('map')} />;
+  const areasRow = areas.offersChoice && <AreasRow onPress={() => open('areas')} />;
 
   return (
     <Screen title={words.picker.title}>
-      <TextField
-        ref={field}
-        hideLabel
-        icon={Search}
-        label={words.picker.search}
-        placeholder={words.picker.searchExample}
-        value={search.query}
-        onChangeText={(text) => finder.setQuery(text)}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="search"
-        trailing={
-          search.query !== '' && (
-            <IconButton icon={X} label={words.picker.clear} color="muted" onPress={clear} />
-          )
-        }
-      />
+      <SearchField query={search.query} onChange={(text) => finder.setQuery(text)} />
       {bundled === 'unavailable' && (
         <Banner
           tone="warning"
@@ -78,44 +60,61 @@ export function DestinationPicker({ onPick }: PickingProps): ReactElement {
         />
       )}
       {isTyping ? (
-        <SearchResults onPick={onPick} />
-      ) : (
         <>
-          <Segmented label={words.picker.browse} options={TABS} value={tab} onChange={setTab} />
-          {tab === 'saved' ? <SavedTab onPick={onPick} /> : <NearbyTab onPick={onPick} />}
+          <SearchResults onPick={onPick} otherWays={{ pinRow, areasRow }} />
+          {bundled === 'unavailable' && !search.isPasted && <SavedLists onPick={onPick} />}
+        </>
+      ) : (
+        <Segmented label={words.picker.browse} options={TABS} value={tab} onChange={setTab} />
+      )}
+      {!isTyping && tab === 'saved' && (
+        <>
+          <SavedTab onPick={onPick} />
+          <ListCard>
+            <PasteRow />
+            {pinRow}
+            {areasRow}
+          </ListCard>
         </>
       )}
-      {isTyping && bundled === 'unavailable' && !search.isPasted && <SavedLists onPick={onPick} />}
-      {offersMore && (
-        <ListCard>
-          {mapView && (
-            <ListRow
-              chevron
-              icon={MapPinned}
-              title={words.picker.dropPin}
-              subtitle={words.picker.dropPinExplained}
-              spokenLabel={words.picker.dropPin}
-              onPress={() => setOpened('map')}
-            />
-          )}
-          {areas.offersChoice && (
-            <ListRow
-              chevron
-              icon={Download}
-              title={words.picker.areas.choose}
-              subtitle={words.picker.areas.chooseExplained}
-              spokenLabel={words.picker.areas.choose}
-              onPress={() => setOpened('areas')}
-            />
-          )}
-        </ListCard>
+      {!isTyping && tab === 'nearby' && (
+        <>
+          {areasRow && <ListCard>{areasRow}</ListCard>}
+          <NearbyTab onPick={onPick} />
+        </>
       )}
-      {showsPlaces && credits.length > 0 && (
-        <Text variant="small" color="muted" centered>
-          {words.picker.creditLine(credits.map((credit) => words.picker.credits[credit]))}
-        </Text>
-      )}
+      {!search.isPasted && !search.problem && <PlaceCredits />}
       {opened === 'areas' && <AreasSheet onClose={close} />}
+      {onBack && <LeaveGuard question={null} onLeave={onBack} />}
     </Screen>
+  );
+}
+
+function SearchField(props: { query: string; onChange: (query: string) => void }): ReactElement {
+  const { query, onChange } = props;
+  const field = useRef<TextInput>(null);
+  const clear = (): void => {
+    onChange('');
+    field.current?.focus();
+  };
+  return (
+    <TextField
+      ref={field}
+      hideLabel
+      icon={Search}
+      label={words.picker.search}
+      placeholder={words.picker.searchExample}
+      value={query}
+      onChangeText={onChange}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={
+        query !== '' && (
+          <IconButton icon={X} label={words.picker.clear} color="muted" onPress={clear} />
+        )
+      }
+    />
   );
 }

@@ -3,12 +3,12 @@ import { words } from '@meetup-eta/wording';
 import Globe from 'lucide-react-native/icons/globe';
 import { type ReactElement, useEffect } from 'react';
 import { announce } from '../../platform/announce';
-import { ListCard, Section } from '../../ui/card';
+import { Section } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import type { PickingProps } from './picking';
-import { PlaceRow } from './place-row';
+import { PlaceList } from './place-row';
 import { useFinder } from './use-finder';
 
 const wording = words.picker.online;
@@ -43,11 +43,7 @@ export function OnlineResults(props: PickingProps & { online: OnlineSearch }): R
   return (
     <Section title={wording.from(host)}>
       {results.length > 0 ? (
-        <ListCard>
-          {results.map((place) => (
-            <PlaceRow key={place.key} place={place} onPick={props.onPick} />
-          ))}
-        </ListCard>
+        <PlaceList places={results} onPick={props.onPick} />
       ) : (
         <Text color="muted">{wording.nothing}</Text>
       )}

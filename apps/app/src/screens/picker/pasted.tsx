@@ -28,9 +28,7 @@ export function PastedSpot({ spot, onPick }: PickingProps & { spot: Suggestion }
         <Text variant="label" color="accent" heading={2}>
           {words.picker.exactSpot}
         </Text>
-        <Text variant="heading" tabular>
-          {coordinatesOf(spot)}
-        </Text>
+        <Text variant="heading">{coordinatesOf(spot)}</Text>
       </View>
       <PlaceNameField value={name} onChangeText={setName} onSubmitEditing={use} />
       <Button label={words.picker.useSpot} onPress={use} />

@@ -1,4 +1,4 @@
-import type { PlaceKind } from '@meetup-eta/client/places';
+import type { PlaceKind, Suggestion } from '@meetup-eta/client/places';
 import type { PickedPlace } from '@meetup-eta/client/planning';
 import { words } from '@meetup-eta/wording';
 import BedDouble from 'lucide-react-native/icons/bed-double';
@@ -17,10 +17,12 @@ import Wine from 'lucide-react-native/icons/wine';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useClient, useModel } from '../../client-context';
+import { ListCard } from '../../ui/card';
 import type { Glyph } from '../../ui/icon';
 import { ListRow } from '../../ui/list-row';
 import { radius, size, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import type { PickingProps } from './picking';
 
 export const KIND_ICONS: Record<PlaceKind, Glyph> = {
   food: Utensils,
@@ -37,11 +39,23 @@ export const KIND_ICONS: Record<PlaceKind, Glyph> = {
   spot: MapPin,
 };
 
-interface PlaceRowProps {
+export function PlaceList({
+  places,
+  onPick,
+}: PickingProps & { places: Suggestion[] }): ReactElement {
+  return (
+    <ListCard>
+      {places.map((place) => (
+        <PlaceRow key={place.key} place={place} onPick={onPick} />
+      ))}
+    </ListCard>
+  );
+}
+
+interface PlaceRowProps extends PickingProps {
   place: PickedPlace;
   /** How far away it is, in words. */
   distance?: string;
-  onPick: (place: PickedPlace) => void;
 }
 
 export function PlaceRow({ place, distance, onPick }: PlaceRowProps): ReactElement {

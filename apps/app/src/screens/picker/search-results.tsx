@@ -1,17 +1,23 @@
 import { words } from '@meetup-eta/wording';
-import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { announce } from '../../platform/announce';
 import { ListCard, Section } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
 import { LoadingState } from '../../ui/states';
 import { OnlineOffer, OnlineResults } from './online-search';
+import { PasteRow } from './other-ways';
 import { PastedSpot, PasteTrouble } from './pasted';
 import type { PickingProps } from './picking';
-import { PlaceRow } from './place-row';
+import { PlaceList } from './place-row';
 import { useFinder } from './use-finder';
 
-export function SearchResults({ onPick }: PickingProps): ReactElement {
+/** When no venue matches, only this many rows come before the other ways to find one. */
+const LEADING_GUESSES = 3;
+
+interface SearchResultsProps extends PickingProps {
+  otherWays: { pinRow: ReactNode; areasRow: ReactNode };
+}
+
+export function SearchResults({ onPick, otherWays }: SearchResultsProps): ReactElement {
   const [, { search }] = useFinder();
   const { status, results, isPasted, problem, noVenueMatches, online } = search;
   const [first] = results;
@@ -21,37 +27,32 @@ export function SearchResults({ onPick }: PickingProps): ReactElement {
   }, [status, problem, results.length]);
 
   if (problem) return <PasteTrouble problem={problem} shortLink={search.shortLink} />;
-  // A short plus code gives several where its town has namesakes, and those are listed.
-  if (isPasted && first && results.length === 1) {
-    return <PastedSpot key={`${first.lat},${first.lon}`} spot={first} onPick={onPick} />;
+  if (isPasted && first) {
+    // A short plus code gives several where its town has namesakes.
+    if (results.length > 1) return <PlaceList places={results} onPick={onPick} />;
+    return <PastedSpot key={first.key} spot={first} onPick={onPick} />;
   }
   if (status !== 'done' && !first && !noVenueMatches) {
     return <LoadingState label={words.picker.searching} />;
   }
 
-  const offersOnline = online !== null && online.status !== 'done';
+  const leading = noVenueMatches ? results.slice(0, LEADING_GUESSES) : results;
+  const rest = results.slice(leading.length);
   return (
     <>
-      {first && (
-        <ListCard>
-          {results.map((place) => (
-            <PlaceRow key={place.key} place={place} onPick={onPick} />
-          ))}
-        </ListCard>
-      )}
+      {first && <PlaceList places={leading} onPick={onPick} />}
       {online?.status === 'done' && <OnlineResults online={online} onPick={onPick} />}
-      {(offersOnline || noVenueMatches) && (
-        <Section title={first || online?.results[0] ? words.picker.notThere : words.picker.noMatch}>
-          <ListCard>
-            {offersOnline && <OnlineOffer online={online} />}
-            {noVenueMatches && (
-              <ListRow
-                icon={ClipboardPaste}
-                title={words.picker.paste}
-                subtitle={words.picker.pasteExplained}
-              />
-            )}
-          </ListCard>
+      <Section title={first || online?.results[0] ? words.picker.notThere : words.picker.noMatch}>
+        <ListCard>
+          {online && online.status !== 'done' && <OnlineOffer online={online} />}
+          <PasteRow />
+          {otherWays.areasRow}
+          {otherWays.pinRow}
+        </ListCard>
+      </Section>
+      {rest.length > 0 && (
+        <Section title={words.picker.moreMatches}>
+          <PlaceList places={rest} onPick={onPick} />
         </Section>
       )}
     </>

@@ -1,0 +1,19 @@
+import { words } from '@meetup-eta/wording';
+import type { ReactElement } from 'react';
+import { useModel } from '../../client-context';
+import { Text } from '../../ui/text';
+import { useFinder } from './use-finder';
+
+export function PlaceCredits(): ReactElement {
+  const [, { credits }] = useFinder();
+  const regions = useModel(({ server }) => server.info?.regions ?? []);
+  const lines = [
+    credits.map((credit) => words.picker.credits[credit]).join(' · '),
+    ...regions.filter(({ madeUp }) => madeUp).map(({ name }) => words.picker.madeUp(name)),
+  ];
+  return (
+    <Text variant="small" color="muted" centered>
+      {lines.filter(Boolean).join('\n')}
+    </Text>
+  );
+}
