@@ -12,7 +12,12 @@ const GAPS = [
 const WORTH_PARSING = /toSorted|groupBy|WebAssembly|Temporal|crypto|Intl/;
 
 /** Uses that never run on a phone, by the file that holds them. Each was read in its source. */
-const HARMLESS: Record<string, string[]> = {};
+const HARMLESS: Record<string, string[]> = {
+  // Luxon tests for the last two first. The first is for Duration.toHuman, which the app never calls.
+  '/node_modules/luxon/': ['Intl.ListFormat', 'Intl.Locale', 'Intl.RelativeTimeFormat'],
+  // Tested for first, with getRandomValues as the fallback.
+  '/node_modules/uuid/': ['crypto.randomUUID'],
+};
 
 /** What a bundled source file uses that Hermes lacks. Comments, strings and types do not count. */
 export function hermesGapsIn(path: string, source: string): string[] {

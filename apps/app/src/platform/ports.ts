@@ -13,7 +13,7 @@ export function createPorts(serverUrl: string): Ports {
   return {
     clock: systemClock,
     network: {
-      fetch: (input, init) => fetch(input, { ...init, credentials: 'omit' }),
+      fetch: (input, init) => fetch(input, init),
       openSocket: (url) => new WebSocket(url),
       keepsCookies: false,
     },
