@@ -8,7 +8,7 @@ import { system } from './system';
 
 export { gps, lockScreen, notifications, storage, system };
 
-/** Back to a fresh install, but for its files: those are kept by server, and each test has its own. */
+/** Back to a fresh install, but for downloads and the chosen server. */
 export function resetPhone() {
   for (const part of [gps, lockScreen, notifications, storage, system]) part.reset();
 }

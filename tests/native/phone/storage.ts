@@ -6,11 +6,19 @@ import Database from 'better-sqlite3';
 import { AppState } from 'react-native';
 import { nativeModule } from './native-module';
 
+const databases = [];
+
 /** Real files and real SQLite in a temporary folder, and a keychain. */
 export const storage = {
   folder: fs.mkdtempSync(join(tmpdir(), 'phone-')),
   keychain: new Map(),
-  reset: () => storage.keychain.clear(),
+  reset() {
+    storage.keychain.clear();
+    for (const database of databases.splice(0)) {
+      database.close();
+      fs.rmSync(database.name, { force: true });
+    }
+  },
 };
 
 afterAll(() => fs.rmSync(storage.folder, { recursive: true, force: true }));
@@ -76,6 +84,7 @@ nativeModule('ExpoSecureStore', {
 
 function mockOpenDatabase(name, _options, directory) {
   const database = new Database(join(fileURLToPath(directory), name));
+  databases.push(database);
   return {
     execSync: (sql) => database.exec(sql),
     async getAllAsync(sql, values) {

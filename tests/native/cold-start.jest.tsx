@@ -1,0 +1,99 @@
+import { HOUR, invitationLink, MINUTE } from '@meetup-eta/core';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { changeServerAddress, serverAddress } from '../../apps/app/src/platform/server-address';
+import { Root } from '../../apps/app/src/root';
+import { gather, rowOf } from '../support/gather';
+import { minutesAway } from '../support/places';
+import { launchServerApart } from '../support/server-apart';
+import { World } from '../support/world';
+import { addPhone } from './add-phone';
+import { gps, notifications, storage, system } from './phone';
+
+let world = null;
+let mara = null;
+
+// The app remembers its server for as long as its modules live, so these tests share one.
+beforeAll(async () => {
+  world = await World.open(launchServerApart);
+  mara = await world.addPerson('Mara');
+  changeServerAddress(world.url);
+});
+afterAll(() => world.close());
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+
+/** Sam has used the app, and has closed it. */
+async function closedApp(use) {
+  gps.permission.set('granted');
+  notifications.permission.set('granted');
+  const sam = await addPhone(world, 'Sam');
+  const result = await use?.(sam);
+  await world.settle();
+  await sam.client.close();
+  world.people.pop();
+  return { sam, ...result };
+}
+
+test.each([
+  ['a universal link', (code) => invitationLink(world.url, code)],
+  ["the app's scheme", (code) => `meetupeta://join/${code}`],
+])('a fresh install opened by %s ends on that invitation', async (_, linkTo) => {
+  const { code } = await gather(world, [mara], { title: 'Friday noodles' });
+  system.launchLink = linkTo(code);
+  render(<Root />);
+  expect(await screen.findByText('Friday noodles')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Join now' })).toBeOnTheScreen();
+});
+
+test('a tap on the live view opens its meetup', async () => {
+  const { id } = await closedApp((sam) => gather(world, [mara, sam]));
+  system.launchLink = `meetupeta://meetup/${id}`;
+  render(<Root />);
+  expect(await screen.findByRole('button', { name: "I'm leaving" })).toBeOnTheScreen();
+});
+
+test('"I\'m leaving" on the reminder opens the meetup, already on the way', async () => {
+  const startsAt = world.clock.now() + 3 * HOUR;
+  const { sam, id } = await closedApp(async (sam) => {
+    const plan = await gather(world, [mara, sam], { startsAt });
+    await gps.moveTo(minutesAway(25));
+    await sam.client.leaveBy.refresh(plan.id);
+    return plan;
+  });
+  await world.advanceTo(startsAt - 30 * MINUTE);
+  await mara.client.meetups.joinLive(id);
+  await notifications.fireAlarms();
+  notifications.tap([...notifications.shown.values()].at(-1), "I'm leaving");
+
+  render(<Root />);
+  expect(await screen.findByRole('button', { name: "I'm here" })).toBeOnTheScreen();
+  await waitFor(() => expect(rowOf(sam, { seenBy: mara, in: id })?.status).toBe('on_the_way'));
+  expect(gps.task).not.toBeNull();
+});
+
+test("a link to another server asks first, and this server's secret stays behind", async () => {
+  const other = await World.open(launchServerApart);
+  const { code } = await gather(other, [await other.addPerson('Noor')], { title: 'Elsewhere' });
+  const { sam } = await closedApp();
+  const requests = jest.spyOn(globalThis, 'fetch');
+  const sentToOther = () =>
+    requests.mock.calls.map(([request]) => request).filter(({ url }) => url.startsWith(other.url));
+  try {
+    system.launchLink = invitationLink(other.url, code);
+    render(<Root />);
+    await screen.findByText('This link is for another server');
+    expect(serverAddress()).toBe(world.url);
+    expect(sentToOther()).toEqual([]);
+
+    await press(/^Continue to/);
+    await screen.findByText('Elsewhere');
+    expect(sentToOther().map(({ headers }) => headers.get('Authorization'))).not.toContainEqual(
+      expect.any(String),
+    );
+    const kept = [...storage.keychain.values()].map(({ value }) => value);
+    expect(kept).toEqual([expect.stringContaining(sam.client.identity.credentials.secret)]);
+  } finally {
+    requests.mockRestore();
+    await act(() => other.close());
+  }
+});
