@@ -50,7 +50,7 @@ export async function startBrowserWorld({ env, ...options } = {}) {
       ...contextOptions,
     });
     contexts.push(context);
-    context.setDefaultTimeout(30_000);
+    context.setDefaultTimeout(20_000);
     const page = await context.newPage();
     if (at) await moveTo(page, at);
     return page;

@@ -12,6 +12,6 @@ export function useClient(): Client {
 /** Reads a model from the client, and draws again whenever the client changes. */
 export function useModel<Model>(select: (client: Client) => Model): Model {
   const client = useClient();
-  useSyncExternalStore(client.subscribe, client.version);
+  useSyncExternalStore(client.subscribe, () => client.version);
   return select(client);
 }

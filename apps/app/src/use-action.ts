@@ -1,3 +1,4 @@
+import { isFailure } from '@meetup-eta/client';
 import { words } from '@meetup-eta/wording';
 import { useRef, useState } from 'react';
 
@@ -23,8 +24,9 @@ export function useAction<Args extends unknown[]>(task: (...args: Args) => unkno
     setFailure(null);
     try {
       await task(...args);
-    } catch {
-      setFailure(words.common.unexpected);
+    } catch (error) {
+      if (!isFailure(error)) console.warn(error);
+      setFailure(isFailure(error) ? error.message : words.common.unexpected);
     } finally {
       running.current = false;
       setBusy(false);

@@ -28,7 +28,9 @@ const origin = webAddress
 
 const NAMED_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
 const isNetwork = (text: string): boolean =>
-  NAMED_NETWORKS.includes(text) || ipaddr.isValid(text) || ipaddr.isValidCIDR(text);
+  NAMED_NETWORKS.includes(text) ||
+  ipaddr.isValid(text) ||
+  (ipaddr.isValidCIDR(text) && !text.endsWith('/0'));
 
 /** `true` means one proxy. Trusting every hop would let callers name their own address. */
 const proxies = z

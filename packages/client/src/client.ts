@@ -55,8 +55,8 @@ export async function createClient({ serverUrl, ports }: ClientOptions): Promise
   const stop = run(parts);
   const { changes, clock, connection, events, store, tables } = parts;
 
-  return {
-    ...parts,
+  // Not a spread: compiled for phones, a spread reads the getters beside it once and for all.
+  const reading: Omit<Client, keyof Exposed> = {
     get version() {
       return changes.version;
     },
@@ -81,6 +81,7 @@ export async function createClient({ serverUrl, ports }: ClientOptions): Promise
       await store.close();
     },
   };
+  return Object.assign(reading, parts);
 }
 
 /** "I'm leaving" on a notification joins and sets off in one tap. */

@@ -1,8 +1,7 @@
 import { DAY, HOUR, MINUTE } from '@meetup-eta/core';
 import { describe, expect, it } from 'vitest';
-import { gather, statusesSentBy } from '../../../tests/support/gather';
+import { statusesSentBy } from '../../../tests/support/gather';
 import { away, minutesAway } from '../../../tests/support/places';
-import { startWorld } from '../../../tests/support/start-world';
 import {
   lastSentModel,
   leaveByModel,
@@ -14,15 +13,12 @@ import {
   reminderModel,
   stageOf,
 } from '../src/meetup-models';
+import { twoFriends } from './scene';
 
 const SUNDAY = { startsAt: Date.parse('2027-01-10T19:00Z'), timeZone: 'UTC' };
 
-/** Mara hosts. Sam's device is set up by `options`. */
-async function meet(plan = {}, options = { at: minutesAway(25) }) {
-  const world = await startWorld();
-  const mara = await world.addPerson('Mara');
-  const sam = await world.addPerson('Sam', options);
-  const { id } = await gather(world, [mara, sam], plan);
+async function meet(plan = {}, options = {}) {
+  const { world, mara, sam, id } = await twoFriends({ plan, at: minutesAway(25), ...options });
   const viewOf = ({ client }) => client.meetups.get(id);
   return {
     world,

@@ -13,8 +13,7 @@ export type StackRoutes = {
   Create: { planAgainFrom?: MeetupId } | undefined;
   Edit: { meetupId: MeetupId };
   Share: { meetupId: MeetupId };
-  /** `server` is the one that a link names. */
-  Join: { code?: string; server?: string } | undefined;
+  Join: { code?: string } | undefined;
   Meetup: { meetupId: MeetupId };
   WhatsShared: { meetupId?: MeetupId } | undefined;
 };

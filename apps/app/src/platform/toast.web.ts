@@ -1,7 +1,7 @@
 export type ToastKind = 'done' | 'error' | 'none';
 
 /** Shows and speaks a few words. */
-export function showToast(title: string, kind: ToastKind = 'none'): void {
+export function showToast(title: string, kind: ToastKind = 'none', message?: string): void {
   // A toast that cannot be fetched is not worth an error of its own.
-  import('../web/toaster').then(({ show }) => show(title, kind)).catch(() => {});
+  import('../web/toaster').then(({ show }) => show(title, kind, message)).catch(() => {});
 }

@@ -1,8 +1,9 @@
 import { words } from '@meetup-eta/wording';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { G, Path } from 'react-native-svg';
 import { DRAWINGS } from './avatars/drawings';
+import type { Mark } from './avatars/pen';
 
 interface AvatarProps {
   avatarId: number;
@@ -31,17 +32,19 @@ export const Avatar = memo(function Avatar({
         backgroundColor: drawing?.ground,
       }}
     >
-      <Svg
-        width={size}
-        height={size}
-        viewBox="0 0 64 64"
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      >
-        {drawing?.strokes.map(({ d, fill = 'none', stroke, width }) => (
-          <Path key={`${d}${fill}`} d={d} fill={fill} stroke={stroke} strokeWidth={width} />
-        ))}
+      <Svg width={size} height={size} viewBox="0 0 64 64">
+        {drawing && <Marks marks={drawing.marks} />}
       </Svg>
     </View>
   );
 });
+
+export function Marks({ marks }: { marks: Mark[] }): ReactElement {
+  return (
+    <G strokeLinecap="round" strokeLinejoin="round">
+      {marks.map((mark) => (
+        <Path key={`${mark.d} ${mark.transform}`} {...mark} />
+      ))}
+    </G>
+  );
+}

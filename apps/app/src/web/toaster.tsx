@@ -8,6 +8,6 @@ import type { ToastKind } from '../platform/toast.web';
 const root = createRoot(document.body.appendChild(document.createElement('div')));
 flushSync(() => root.render(<Toaster position="top-center" theme="system" />));
 
-export function show(title: string, preset: ToastKind): void {
-  toast({ title, preset, duration: 3 });
+export function show(title: string, preset: ToastKind, message?: string): void {
+  toast({ title, message, preset, duration: message ? 6 : 3 });
 }

@@ -60,7 +60,9 @@ export async function openPostgres(url: string): Promise<Storage> {
         );
       }),
     // PostgreSQL reuses the space of deleted rows in its own time.
+    noteErasure() {},
     async scrub() {},
+    async sweep() {},
     isOutage,
     explain: (error) =>
       error instanceof pg.DatabaseError

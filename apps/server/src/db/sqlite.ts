@@ -1,11 +1,12 @@
 import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, SqliteDialect, type SqliteStatement, sql } from 'kysely';
+import { Kysely, type SqliteDatabase, SqliteDialect, type SqliteStatement } from 'kysely';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { SetupError } from '../setup-error';
 import type { Event, EventListener } from './events';
 import { refuseNewerFormat } from './migrate';
+import { scrubbing } from './sqlite-scrubbing';
 import type { Storage } from './storage';
 import type { Tables } from './tables';
 
@@ -41,9 +42,7 @@ export function openSqlite(file: string): Storage {
     },
     counters: async (name, seconds) =>
       new RateLimiterMemory({ keyPrefix: name, duration: seconds, points: 1 }),
-    async scrub() {
-      await sql`pragma wal_checkpoint(truncate)`.execute(db);
-    },
+    ...scrubbing(db),
     isOutage,
     explain: (error) => (isOutage(error) ? explain(error as Error, file) : error),
     close: () => db.destroy(),
@@ -98,10 +97,7 @@ function explain(error: NodeJS.ErrnoException, file: string): Error {
 }
 
 /** Prepares each statement once, where Kysely would prepare it on every use. */
-function adapt(connection: Sqlite.Database): {
-  prepare(text: string): SqliteStatement;
-  close(): void;
-} {
+function adapt(connection: Sqlite.Database): SqliteDatabase {
   const statements = new Map<string, SqliteStatement>();
   return {
     prepare(text) {
@@ -113,6 +109,9 @@ function adapt(connection: Sqlite.Database): {
         statements.set(text, statement);
       }
       return statement;
+    },
+    get inTransaction() {
+      return connection.inTransaction;
     },
     close: () => connection.close(),
   };

@@ -1,3 +1,4 @@
+import type { Instant } from '@meetup-eta/core';
 import type { RateLimiterAbstract } from 'rate-limiter-flexible';
 import type { Event, EventListener } from './events';
 import type { Database } from './tables';
@@ -24,8 +25,12 @@ export interface Storage {
   listen(listener: EventListener): Promise<void>;
   /** Counters that all servers share. */
   counters(name: string, seconds: number): Promise<RateLimiterAbstract>;
-  /** Wipes what is left of deleted rows, as far as the database allows. */
+  /** Says that a meetup or an identity has been deleted, so that the next sweep is thorough. */
+  noteErasure(): void;
+  /** Wipes what is left of deleted rows, as far as the database allows without a pause. */
   scrub(): Promise<void>;
+  /** Scrubs, and now and then pauses to wipe what scrubbing can miss. */
+  sweep(now: Instant): Promise<void>;
   /** Whether an error means that the database is away, full or busy, and may come back. */
   isOutage(error: unknown): boolean;
   /** Turns a failure at start into a `SetupError`, where the operator can put it right. */

@@ -17,6 +17,7 @@ export async function eraseIdentity(
   await changeMeetupsOf(context, tx, profileId, (change) => depart(change, profileId));
   await tx.db.deleteFrom('profiles').where('id', '=', profileId).execute();
   tx.events.push({ type: 'identity_erased', profileId });
+  context.storage.noteErasure();
 }
 
 export async function eraseUnusedIdentities(context: Context): Promise<void> {

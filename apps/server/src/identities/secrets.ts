@@ -46,7 +46,11 @@ export async function signIn(
       .updateTable('profiles')
       .set({ lastSeenAt: now })
       .where('id', '=', id)
-      .execute();
+      .execute()
+      .catch((error) => {
+        // A full disk must not keep people from reading. The next token tries again.
+        if (!storage.isOutage(error)) throw error;
+      });
   }
   cookie.write(secret);
   return { profileId: id, displayName, avatarId, secret, token: await tokens.issue(id) };

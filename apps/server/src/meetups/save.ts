@@ -20,6 +20,7 @@ export async function save(change: Change, announced?: ProfileId): Promise<void>
   if (change.members.length === 0) {
     await tx.db.deleteFrom('meetups').where('id', '=', meetupId).execute();
     tx.events.push({ type: 'meetup', meetupId, touched: [] });
+    context.storage.noteErasure();
     return;
   }
 

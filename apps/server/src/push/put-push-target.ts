@@ -1,10 +1,7 @@
 import { hash } from 'node:crypto';
-import type { PushTarget } from '@meetup-eta/core';
-import { format } from '@meetup-eta/wording';
 import type { Handler } from '../http/handler';
 import { loadMeetup } from '../meetups/load';
 import { requireView } from '../meetups/stored-meetup';
-import { Refusal } from '../refusal';
 
 /** Tokens change and devices are replaced, so the oldest make way. */
 const MAX_TARGETS_OF_A_KIND = 10;
@@ -12,7 +9,6 @@ const MAX_TARGETS_OF_A_KIND = 10;
 export const putPushTarget: Handler<'putPushTarget'> = async (context, { caller, body }) => {
   const { storage, clock } = context;
   const now = clock.now();
-  if ('formats' in body) requireKnownFormats(body);
   if (body.kind === 'live_view')
     requireView(await loadMeetup(storage.db, body.meetupId), caller, now);
   if (!context.pushServices.accepts(body)) return { accepted: false };
@@ -53,11 +49,3 @@ export const putPushTarget: Handler<'putPushTarget'> = async (context, { caller,
   if (body.kind === 'live_view') context.deliveries.wake();
   return { accepted: true };
 };
-
-function requireKnownFormats({ formats }: Extract<PushTarget, { formats: unknown }>): void {
-  try {
-    format('time', 0, formats);
-  } catch {
-    throw new Refusal('invalid_request', 'formats: must name a locale and an IANA time zone');
-  }
-}

@@ -63,12 +63,13 @@ export function calendarModel(
 
   const first = firstOf(selected);
   const blanks = (new Date(midnightOf(first)).getUTCDay() - firstWeekday + 7) % 7;
-  const initial = new Intl.DateTimeFormat(formats.locale, { weekday: 'narrow', timeZone: 'UTC' });
   const next = planned.find(({ day }) => midnightOf(day) > midnightOf(selected));
 
   return {
     month: format('month', midnightOf(first), inUtc),
-    weekdays: daysFrom(daysAfter(first, -blanks), 7).map((day) => initial.format(midnightOf(day))),
+    weekdays: daysFrom(daysAfter(first, -blanks), 7).map((day) =>
+      format('weekdayInitial', midnightOf(day), inUtc),
+    ),
     blanks,
     days: daysFrom(first, 31)
       .filter((day) => isSameMonth(day, first))

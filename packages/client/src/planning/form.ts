@@ -60,7 +60,10 @@ export function formModel(draft: Draft, { now, formats, editing }: Situation): F
 
   return {
     ...startInWords(startsAt, timeZone, formats),
-    weekly: words.plan.every(format('weekday', startsAt, there), format('time', startsAt, there)),
+    weekly: words.plan.every(
+      format('longWeekday', startsAt, there),
+      format('time', startsAt, there),
+    ),
     firstDay: wallTimeAt(now, timeZone),
     lastDay: wallTimeAt(now + PLAN_AHEAD.max, timeZone),
     startProblem: problem && words.failures[problem],

@@ -22,6 +22,10 @@ export const common = {
   tooLong: (limit: number) => `Use at most ${limit} characters.`,
   count: (count: number, limit: number) => `${count}/${limit}`,
   unexpected: 'Something went wrong. Try again.',
+  broken: {
+    title: "This screen didn't open",
+    message: 'Your meetups are safe. Check your connection, then try again.',
+  },
   avatar: 'Avatar',
   /** By `avatarId`. */
   avatars: [

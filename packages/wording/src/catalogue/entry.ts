@@ -1,2 +1,116 @@
+interface Invitation {
+  name: string;
+  place: string;
+  hasTitle: boolean;
+  when: string | null;
+}
+
 /** Onboarding, Home, Join and Share. */
-export const entry = {} as const;
+export const entry = {
+  continue: 'Continue',
+  openMeetup: 'Open meetup',
+  promise: 'Your position never leaves your phone.',
+  arrived: (name: string) => `${name} has arrived`,
+
+  onboarding: {
+    title: 'What do friends call you?',
+    message: 'A name and an animal is all it takes. No account, no password.',
+  },
+
+  notifications: {
+    title: 'Know when to leave',
+    message: 'Notifications keep you on time without watching the app.',
+    leaveBy: { title: 'Leave-by alerts', subtitle: "A nudge when it's time to set off." },
+    start: { title: 'Start reminders', subtitle: 'When a plan you saved goes live.' },
+    changes: { title: 'Changes of plan', subtitle: 'If the host moves the time or the place.' },
+    allow: 'Turn on notifications',
+  },
+
+  home: {
+    title: 'Your meetups',
+    slogan: 'Know when,\nnever where',
+    pitch: 'See when everyone will arrive. Your position stays on your phone.',
+    illustration: 'Three friends on their way to one place, with one shared arrival time',
+    create: 'Create',
+    join: 'Join',
+    live: 'Live now',
+    upcoming: 'Upcoming',
+    past: 'Past',
+    tapToJoin: 'Open it to join the group',
+    planAgain: (name: string) => `Plan again: ${name}`,
+    dismiss: (name: string) => `Remove ${name} from this list`,
+    rejoin: 'Rejoin',
+    forgetRejoining: 'Dismiss',
+  },
+
+  join: {
+    title: 'Join a meetup',
+    code: 'Code',
+    hint: 'Type the six characters, or paste the link or the whole message.',
+    problems: {
+      lookalike: 'Codes never contain 0, O, 1, I or L.',
+      invalid: 'Codes have only letters and digits.',
+      too_long: "That's more than a code. Paste just its six characters, or the link.",
+    },
+    looking: 'Finding the meetup…',
+    invited: "You're invited",
+    happeningNow: 'Happening now',
+    liveSharing: 'The group sees your name, status and arrival time. Never where you are.',
+    planSharing: 'Your name stays hidden until the plan goes live and you join.',
+    youAre: (animal: string) => `You're the ${animal.toLowerCase()}`,
+    changeAvatar: 'Change avatar',
+    askForLink: 'Ask whoever invited you for a new link.',
+    unreachable: "Can't load this invitation",
+    offline: "You're offline, or the server isn't answering.",
+    explore: 'Plan your own meetup',
+  },
+
+  otherServer: {
+    title: 'This link is for another server',
+    switchTo: (host: string) =>
+      `It belongs to ${host}. Whoever runs that server will see the name you give and your arrival times, never your position. Your meetups here stay as they are, and Settings takes you back.`,
+    visit: (host: string) => `It belongs to ${host}, which has its own meetups and its own people.`,
+    confirm: (host: string) => `Continue to ${host}`,
+  },
+
+  handoff: {
+    title: 'Continue from your browser?',
+    message:
+      'This app becomes the same person as the browser that made this link, and the two share all their meetups. Go on only if you just tapped "Open in the app" yourself.',
+    confirm: 'Yes, that was me',
+    spent: 'This link was used already or has run out. Tap "Open in the app" in the browser again.',
+  },
+
+  share: {
+    title: 'Invite your friends',
+    code: 'Meetup code',
+    qrCode: 'QR code of the invitation link',
+    copyCode: 'Copy code',
+    codeCopied: 'Code copied',
+    shareLink: 'Share link',
+    invitationCopied: 'Invitation copied',
+    copyFailed: "Couldn't copy. Select the text instead.",
+    anyoneCanJoin: 'Anyone with the code can join. No app or account needed.',
+    locked: 'This meetup is closed to new people, so the code lets nobody in.',
+    gone: 'There is nothing to share',
+    reach: {
+      device: {
+        title: "Friends can't open this link",
+        message: 'It works only on this device. Give the server a public HTTPS address first.',
+      },
+      network: {
+        title: 'This link works only on your network',
+        message: 'For friends elsewhere, give the server a public HTTPS address.',
+      },
+    },
+    message: ({ name, place, hasTitle, when }: Invitation, link: string, code: string) =>
+      [
+        hasTitle ? `${name} at ${place}` : `Let's meet at ${place}`,
+        when ?? 'Happening now',
+        '',
+        'See when everyone arrives, without sharing where you are:',
+        link,
+        `Code: ${code}`,
+      ].join('\n'),
+  },
+} as const;

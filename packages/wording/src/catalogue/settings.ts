@@ -56,6 +56,7 @@ export const settings = {
   whatsShared: "What's shared",
   credits: {
     title: 'Credits',
+    explained: 'The app is built on open data. Each row opens its source.',
     sources: [
       {
         name: 'Maps, roads and places',

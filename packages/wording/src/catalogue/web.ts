@@ -1,2 +1,26 @@
 /** What only a browser needs saying. */
-export const web = {} as const;
+export const web = {
+  otherTab: {
+    title: 'Open in another tab',
+    message: 'Meetup Eta runs in one tab at a time, so that your status is sent once.',
+    action: 'Use this tab',
+  },
+  update: { title: 'A new version is ready', action: 'Update' },
+  install: {
+    title: 'Add to Home Screen',
+    subtitle: 'Opens in one tap, even offline',
+    iphoneSubtitle: 'An iPhone needs this for notifications',
+    iphoneMessage: 'An iPhone sends notifications only for sites on its Home Screen.',
+    share: 'Tap Share in the browser',
+    add: 'Choose "Add to Home Screen"',
+    open: 'Open it from there and turn on notifications',
+  },
+  openInApp: {
+    title: 'Open in the app',
+    subtitle: 'It keeps sharing with the screen locked',
+    message:
+      "If Meetup Eta is installed on this phone, it takes over your name and meetups, so you don't appear twice. You can close this tab afterwards.",
+    action: 'Open the app',
+    nothingHappened: "Nothing happened? Then the app isn't installed. Everything works here too.",
+  },
+} as const;

@@ -29,25 +29,28 @@ export function CalendarScreen(): ReactElement {
 
   return (
     <Screen
-      title={words.common.calendar}
       actions={
-        <>
-          {!selected.isToday && (
-            <Button
-              kind="plain"
-              compact
-              label={words.calendar.today}
-              onPress={() => choose(null)}
-            />
-          )}
-          <IconButton
-            icon={Plus}
-            label={words.calendar.create}
-            onPress={() => navigation.navigate('Create')}
-          />
-        </>
+        <IconButton
+          icon={Plus}
+          label={words.calendar.create}
+          onPress={() => navigation.navigate('Create')}
+        />
       }
     >
+      <View style={styles.title}>
+        <Text variant="title" heading={1}>
+          {words.common.calendar}
+        </Text>
+        {!selected.isToday && (
+          <Button
+            kind="plain"
+            compact
+            label={words.calendar.today}
+            onPress={() => choose(null)}
+            style={styles.today}
+          />
+        )}
+      </View>
       <View style={styles.month}>
         <Text variant="heading" heading={2} aria-live="polite" style={styles.monthName}>
           {model.month}
@@ -92,6 +95,9 @@ export function CalendarScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  title: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  // It comes and goes without moving the grid.
+  today: { marginVertical: -space.sm, marginRight: -space.md },
   month: {
     flexDirection: 'row',
     alignItems: 'center',

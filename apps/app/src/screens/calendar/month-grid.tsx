@@ -1,9 +1,9 @@
 import type { CalendarDay, CalendarModel, Day } from '@meetup-eta/client/planning';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Radio } from '../../ui/radio';
 import { Text } from '../../ui/text';
-import { type ColorName, radius, size, space, themedStyles } from '../../ui/theme';
+import { type ColorName, radius, size, space, themedStyles, typography } from '../../ui/theme';
 
 const MAX_DOTS = 3;
 // Just under a seventh, or rounding would push the last column onto the next line.
@@ -59,7 +59,7 @@ function DayCell({ cell, onPress }: { cell: CalendarDay; onPress: () => void }):
           color={inkOf(cell)}
           centered
           tabular
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={1.4}
           style={styles.number}
         >
           {cell.day.day}
@@ -100,8 +100,11 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  // Two digits stay on their line at any text size.
-  number: { minWidth: size.target },
+  // Large text stops growing where two digits fill a column. Phones cap it by a multiplier.
+  number: Platform.select({
+    web: { fontSize: `min(${typography.label.fontSize}, 6.5vw)` as unknown as number },
+    default: {},
+  }),
   planned: { backgroundColor: colors.accentTint },
   today: { borderColor: colors.outline },
   selected: { backgroundColor: colors.text, borderColor: colors.text },

@@ -78,7 +78,7 @@ export function DetailsStep(props: DetailsStepProps): ReactElement {
         <TextField
           ref={inputs.title}
           label={words.plan.title}
-          placeholder={words.plan.titleExample}
+          placeholder={words.plan.optional}
           value={draft.title}
           onChangeText={(title) => onChange({ title })}
           maxCharacters={MAX_LENGTH.title}
@@ -91,7 +91,8 @@ export function DetailsStep(props: DetailsStepProps): ReactElement {
           ref={inputs.note}
           multiline
           label={words.plan.note}
-          placeholder={words.plan.noteExample}
+          placeholder={words.plan.optional}
+          hint={words.plan.noteExplained}
           value={draft.note}
           onChangeText={(note) => onChange({ note })}
           maxCharacters={MAX_LENGTH.note}

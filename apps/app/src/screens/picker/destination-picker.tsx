@@ -45,6 +45,7 @@ export function DestinationPicker({ onPick, onBack }: DestinationPickerProps): R
   if (opened === 'map' && mapView) return <PinStep view={mapView} onPick={onPick} onBack={close} />;
 
   const isTyping = search.query.trim() !== '';
+  const hasArea = areas.list.some(({ status }) => status === 'saved');
   const pinRow = mapView && <PinRow onPress={() => open('map')} />;
   const areasRow = areas.offersChoice && <AreasRow onPress={() => open('areas')} />;
 
@@ -79,8 +80,9 @@ export function DestinationPicker({ onPick, onBack }: DestinationPickerProps): R
       )}
       {!isTyping && tab === 'nearby' && (
         <>
-          {areasRow && <ListCard>{areasRow}</ListCard>}
+          {areasRow && !hasArea && <ListCard>{areasRow}</ListCard>}
           <NearbyTab onPick={onPick} />
+          {areasRow && hasArea && <ListCard>{areasRow}</ListCard>}
         </>
       )}
       {!search.isPasted && !search.problem && <PlaceCredits />}

@@ -7,8 +7,10 @@ import { useFinder } from './use-finder';
 export function PlaceCredits(): ReactElement {
   const [, { credits }] = useFinder();
   const regions = useModel(({ server }) => server.info?.regions ?? []);
+  const others = credits.filter((credit) => credit !== 'openstreetmap');
   const lines = [
-    credits.map((credit) => words.picker.credits[credit]).join(' · '),
+    ...(credits.includes('openstreetmap') ? [words.picker.credits.openstreetmap] : []),
+    others.map((credit) => words.picker.credits[credit]).join(' · '),
     ...regions.filter(({ madeUp }) => madeUp).map(({ name }) => words.picker.madeUp(name)),
   ];
   return (

@@ -1,0 +1,105 @@
+import type { Client } from '@meetup-eta/client';
+import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
+import { ClientContext, useClient, useModel } from './client-context';
+import { markEvent } from './feedback';
+import { Frame } from './frame';
+import { FollowLinkContext } from './navigation/follow-link';
+import { Navigator } from './navigation/lazy-navigator';
+import { type Link, otherServerOf, readLink } from './navigation/link';
+import { watchLinks } from './platform/links';
+import { FirstInvitationScreen } from './screens/join/first-invitation-screen';
+import {
+  NotificationsScreen,
+  shouldExplainNotifications,
+} from './screens/onboarding/notifications-screen';
+import { OnboardingScreen } from './screens/onboarding/onboarding-screen';
+import { LoadingScreen } from './ui/loading-screen';
+import { OfflineContext } from './ui/screen';
+
+const LinkQuestion = lazy(async () => ({
+  default: (await import('./screens/join/link-question')).LinkQuestion,
+}));
+
+interface AppProps {
+  client: Client;
+  /** The link that opened the app. */
+  initialUrl?: string | null;
+}
+
+export function App({ client, initialUrl }: AppProps): ReactElement {
+  useEffect(() => client.onEvent(markEvent), [client]);
+  return (
+    <ClientContext value={client}>
+      <Frame>
+        <Journey initialUrl={initialUrl} />
+      </Frame>
+    </ClientContext>
+  );
+}
+
+type Stage = 'welcome' | 'notifications' | 'in';
+
+function stageOf(client: Client): Stage {
+  if (!client.identity.profile) return 'welcome';
+  return shouldExplainNotifications(client) ? 'notifications' : 'in';
+}
+
+/** Takes someone through what they still have to do, and then to where their link leads. */
+function Journey({ initialUrl }: Pick<AppProps, 'initialUrl'>): ReactElement {
+  const client = useClient();
+  const isOffline = useModel(() => client.isOffline);
+  const [stage, setStage] = useState(() => stageOf(client));
+  const [link, setLink] = useState(() => readLink(initialUrl ?? ''));
+
+  useEffect(() => watchLinks((url) => setLink(readLink(url))), []);
+  useEffect(
+    () => client.onOpenRequest((meetupId) => setLink({ to: 'meetup', meetupId })),
+    [client],
+  );
+
+  // The identity was deleted in Settings.
+  if (stage !== 'welcome' && !client.identity.profile) {
+    setStage('welcome');
+    setLink(null);
+  }
+
+  function enter(destination: Link): void {
+    setLink(destination);
+    if (stage === 'welcome') setStage(stageOf(client));
+  }
+
+  const question = link?.to === 'handoff' || otherServerOf(link, client) ? link : null;
+  const destination = question ? null : link;
+
+  function screen(): ReactElement {
+    if (stage === 'in') return <Navigator link={destination} />;
+    if (stage === 'notifications') return <NotificationsScreen onDone={() => setStage('in')} />;
+    if (destination?.to !== 'invitation')
+      return <OnboardingScreen onDone={() => enter({ to: 'home' })} />;
+    return (
+      <FirstInvitationScreen
+        key={destination.code}
+        code={destination.code}
+        onJoined={(meetupId) => enter({ to: 'meetup', meetupId })}
+        onGiveUp={() => enter({ to: 'home' })}
+      />
+    );
+  }
+
+  return (
+    <OfflineContext value={isOffline}>
+      <FollowLinkContext value={setLink}>
+        <Suspense fallback={<LoadingScreen />}>{screen()}</Suspense>
+        <Suspense>
+          {question && (
+            <LinkQuestion
+              link={question}
+              onDecline={() => setLink(null)}
+              onCarriedOver={() => enter({ to: 'home' })}
+            />
+          )}
+        </Suspense>
+      </FollowLinkContext>
+    </OfflineContext>
+  );
+}

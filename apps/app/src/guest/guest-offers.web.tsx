@@ -1,0 +1,81 @@
+import { words } from '@meetup-eta/wording';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import SquarePlus from 'lucide-react-native/icons/square-plus';
+import { type ReactElement, useState } from 'react';
+import { useClient } from '../client-context';
+import { openLink } from '../platform/links';
+import { FailureBanner } from '../ui/banner';
+import { Button } from '../ui/button';
+import { ListCard } from '../ui/card';
+import { ListRow } from '../ui/list-row';
+import { Sheet } from '../ui/sheet';
+import { Text } from '../ui/text';
+import { useAction } from '../use-action';
+import { useGuestState } from './guest-state';
+import { InstallSteps } from './install-steps';
+import { mustInstallForNotifications } from './iphone';
+
+const { install: installText, openInApp } = words.web;
+const couldHaveTheApp = matchMedia('(pointer: coarse)').matches;
+
+/** The two ways out of a browser tab: the Home Screen, and the phone app. */
+export function GuestOffers(): ReactElement | null {
+  const { install } = useGuestState();
+  const [sheet, setSheet] = useState<'install' | 'app' | null>(null);
+  const close = (): void => setSheet(null);
+  const onInstall = mustInstallForNotifications ? () => setSheet('install') : install;
+  if (!onInstall && !couldHaveTheApp) return null;
+  return (
+    <>
+      <ListCard>
+        {onInstall && (
+          <ListRow
+            chevron
+            icon={SquarePlus}
+            title={installText.title}
+            subtitle={
+              mustInstallForNotifications ? installText.iphoneSubtitle : installText.subtitle
+            }
+            onPress={onInstall}
+          />
+        )}
+        {couldHaveTheApp && (
+          <ListRow
+            chevron
+            icon={Smartphone}
+            title={openInApp.title}
+            subtitle={openInApp.subtitle}
+            onPress={() => setSheet('app')}
+          />
+        )}
+      </ListCard>
+      {sheet === 'install' && (
+        <Sheet title={installText.title} message={installText.iphoneMessage} onClose={close}>
+          <InstallSteps />
+        </Sheet>
+      )}
+      {sheet === 'app' && <OpenInApp onClose={close} />}
+    </>
+  );
+}
+
+function OpenInApp({ onClose }: { onClose: () => void }): ReactElement {
+  const { account } = useClient();
+  const [hasTried, setTried] = useState(false);
+  // The ticket is made on the tap, and goes nowhere but to the app.
+  const open = useAction(async () => {
+    await openLink(await account.createHandoffLink());
+    setTried(true);
+  });
+  return (
+    <Sheet title={openInApp.title} message={openInApp.message} onClose={onClose}>
+      <FailureBanner failure={open.failure} />
+      <Button label={openInApp.action} busy={open.busy} onPress={open.run} />
+      {hasTried && (
+        <Text variant="caption" color="muted" centered>
+          {openInApp.nothingHappened}
+        </Text>
+      )}
+    </Sheet>
+  );
+}

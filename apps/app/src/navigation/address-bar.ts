@@ -1,0 +1,2 @@
+/** A phone has none. Its links are read by `readLink`. */
+export const addressBar = {};

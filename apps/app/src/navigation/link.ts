@@ -1,0 +1,53 @@
+import type { Client } from '@meetup-eta/client';
+import { APP_SCHEME, type MeetupId, readCode, schema } from '@meetup-eta/core';
+
+export type Link =
+  | { to: 'home' }
+  | { to: 'invitation'; code: string; server: string | null; url: string }
+  | { to: 'meetup'; meetupId: MeetupId }
+  | { to: 'handoff'; ticket: string; server: string; url: string };
+
+const PARTS = /^(?:https?:\/\/[^/]+\/|meetupeta:\/\/)([^?#]*?)\/?(?:\?([^#]*))?(?:#.*)?$/i;
+
+/** Where a link leads, if it is one that has to be known before the navigator has loaded. */
+export function readLink(url: string): Link | null {
+  const [, path = '', query] = PARTS.exec(url) ?? [];
+  const [first, second, ...rest] = path.split('/');
+  if (rest.length > 0) return null;
+
+  if (first === 'join' && second) {
+    const { code, complete, server } = readCode(url);
+    // A mangled code stays as it came, to be answered as unknown. What is left of it may be another's.
+    return { to: 'invitation', code: complete ? code : second, server: originOf(server), url };
+  }
+  if (first === 'meetup') {
+    const meetupId = schema.meetupId.safeParse(second).data;
+    return meetupId ? { to: 'meetup', meetupId } : null;
+  }
+  if (first === 'handoff' && url.startsWith(APP_SCHEME)) {
+    const params = new URLSearchParams(query);
+    const ticket = params.get('ticket');
+    const server = originOf(params.get('server'));
+    return ticket && server ? { to: 'handoff', ticket, server, url } : null;
+  }
+  return null;
+}
+
+/** A link's word on its server is anyone's text: only a web origin is taken from it. */
+function originOf(address: string | null): string | null {
+  try {
+    const { protocol, origin } = new URL(address ?? '');
+    return /^https?:$/.test(protocol) ? origin : null;
+  } catch {
+    return null;
+  }
+}
+
+/** The server that a link names, if it is not this client's. */
+export function otherServerOf(
+  link: Link | null,
+  { server }: Pick<Client, 'server'>,
+): string | null {
+  const named = link && 'server' in link ? link.server : null;
+  return named === server.url || named === originOf(server.info?.publicUrl ?? null) ? null : named;
+}

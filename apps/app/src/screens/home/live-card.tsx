@@ -1,0 +1,83 @@
+import type { MeetupCard } from '@meetup-eta/client';
+import { words } from '@meetup-eta/wording';
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatar } from '../../ui/avatar';
+import { Card } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { radius, space, themedStyles } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+export function LiveCard({ card }: { card: MeetupCard }): ReactElement {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { headline } = card;
+  const subtitle = card.hasTitle ? card.place : card.when;
+  return (
+    <Touchable
+      style={styles.target}
+      onPress={() => navigation.navigate('Meetup', { meetupId: card.id })}
+    >
+      <Card tone="accent" style={styles.card}>
+        <View style={styles.line}>
+          <View style={styles.fill}>
+            <Text variant="heading">{card.name}</Text>
+            {subtitle ? (
+              <Text variant="caption" color="muted">
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          <Icon glyph={ChevronRight} color="accent" />
+        </View>
+        {headline && headline.value !== words.time.none && (
+          <View>
+            {headline.label ? (
+              <Text variant="label" color="accent">
+                {headline.label}
+              </Text>
+            ) : null}
+            <Text variant={headline.label ? 'display' : 'hero'}>{headline.value}</Text>
+          </View>
+        )}
+        <View style={styles.line}>
+          {card.avatarIds.length > 0 && (
+            <View style={styles.avatars}>
+              {card.avatarIds.map((avatarId, place) => (
+                // biome-ignore lint/suspicious/noArrayIndexKey: two people can share an avatar
+                <View key={place} style={styles.avatar}>
+                  <Avatar avatarId={avatarId} size={30} />
+                </View>
+              ))}
+            </View>
+          )}
+          <Text
+            variant="caption"
+            color={card.awaitsJoining ? 'accent' : 'muted'}
+            style={styles.counts}
+          >
+            {card.awaitsJoining ? words.entry.home.tapToJoin : card.counts}
+          </Text>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { borderRadius: radius.card },
+  card: { gap: space.md, padding: space.xl },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  fill: { flex: 1 },
+  counts: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  avatars: { flexDirection: 'row', paddingLeft: space.sm },
+  avatar: {
+    marginLeft: -10,
+    borderWidth: 2,
+    borderRadius: radius.round,
+    borderColor: colors.accentTint,
+  },
+}));

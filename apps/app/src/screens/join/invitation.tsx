@@ -1,0 +1,95 @@
+import { planModel } from '@meetup-eta/client';
+import type { Meetup } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import Calendar from 'lucide-react-native/icons/calendar';
+import Lock from 'lucide-react-native/icons/lock';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageSquare from 'lucide-react-native/icons/message-square';
+import Radio from 'lucide-react-native/icons/radio';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useModel } from '../../client-context';
+import { FailureBanner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Card } from '../../ui/card';
+import { Footnote } from '../../ui/footnote';
+import { RowContent } from '../../ui/list-row';
+import { Text } from '../../ui/text';
+import { space } from '../../ui/theme';
+import type { Action } from '../../use-action';
+
+const text = words.entry.join;
+
+/** The place, the time and the note. Never the people. */
+export function Invitation({ meetup, heading }: { meetup: Meetup; heading: 1 | 2 }): ReactElement {
+  const plan = useModel((client) => planModel(meetup, client.formats()));
+  const place = plan.hasTitle
+    ? { title: plan.place, subtitle: plan.address, strong: true }
+    : plan.address && { title: plan.address };
+  return (
+    <Card tone="accent" style={styles.card}>
+      <View style={styles.name}>
+        <Text variant="label" color="accent">
+          {text.invited}
+        </Text>
+        <Text variant={heading === 1 ? 'hero' : 'title'} heading={heading}>
+          {plan.name}
+        </Text>
+      </View>
+      <View style={styles.line}>
+        <RowContent
+          strong
+          icon={plan.when ? Calendar : Radio}
+          title={plan.when ?? text.happeningNow}
+          subtitle={plan.whenForMe}
+        />
+      </View>
+      {place ? (
+        <View style={styles.line}>
+          <RowContent icon={MapPin} {...place} />
+        </View>
+      ) : null}
+      {plan.note ? (
+        <View style={styles.line}>
+          <RowContent icon={MessageSquare} title={plan.note} />
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+/** By the state that was previewed: "Save plan" never joins live, whatever has happened since. */
+export function intentFor(meetup: Meetup): 'save' | 'join' {
+  return meetup.state === 'live' ? 'join' : 'save';
+}
+
+export function SharingNote({ meetup }: { meetup: Meetup }): ReactElement {
+  return (
+    <Footnote
+      icon={Lock}
+      text={intentFor(meetup) === 'join' ? text.liveSharing : text.planSharing}
+    />
+  );
+}
+
+export function AcceptButton({
+  meetup,
+  accept,
+}: {
+  meetup: Meetup;
+  accept: Action<[]>;
+}): ReactElement {
+  const label = intentFor(meetup) === 'join' ? words.common.joinNow : words.common.savePlan;
+  return (
+    <>
+      <FailureBanner failure={accept.failure} />
+      <Button label={label} busy={accept.busy} onPress={accept.run} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, padding: space.xl },
+  name: { gap: space.xs, marginBottom: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+});

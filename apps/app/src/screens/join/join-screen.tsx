@@ -1,0 +1,130 @@
+import { appLink, CODE_LENGTH, type Meetup, type MeetupId, readCode } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, useContext, useEffect, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useClient, useModel } from '../../client-context';
+import { FollowLinkContext } from '../../navigation/follow-link';
+import { otherServerOf, readLink } from '../../navigation/link';
+import type { ScreenProps } from '../../navigation/routes';
+import { Banner } from '../../ui/banner';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { LoadingState } from '../../ui/states';
+import { TextField } from '../../ui/text-field';
+import { typography } from '../../ui/theme';
+import { useAction } from '../../use-action';
+import { AcceptButton, Invitation, intentFor, SharingNote } from './invitation';
+import { usePreview } from './use-preview';
+
+const text = words.entry.join;
+
+export function JoinScreen({ navigation, route }: ScreenProps<'Join'>): ReactElement {
+  const linked = route.params?.code ?? '';
+  const field = useCodeField(linked);
+  const { meetup, failure, retry } = usePreview(
+    field.code.length === CODE_LENGTH ? field.code : null,
+  );
+  const client = useClient();
+  const [known] = useState(() => client.meetups.withCode(linked)?.meetup.id);
+
+  // For a member, the link they were sent is simply the way back in.
+  useEffect(() => {
+    if (known) navigation.replace('Meetup', { meetupId: known });
+  }, [known, navigation]);
+
+  useEffect(() => {
+    if (meetup) Keyboard.dismiss();
+  }, [meetup]);
+
+  const open = (meetupId: MeetupId): void => navigation.replace('Meetup', { meetupId });
+  const refusal = failure && !failure.isTemporary ? failure.message : null;
+  return (
+    <Screen
+      title={text.title}
+      footer={meetup && <Accept key={meetup.id} meetup={meetup} onIn={open} />}
+    >
+      <TextField
+        label={text.code}
+        value={field.code}
+        onChangeText={field.read}
+        error={field.problem ?? refusal}
+        hint={meetup ? undefined : text.hint}
+        autoFocus={!linked}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        spellCheck={false}
+        style={styles.code}
+      />
+      {meetup && <Invitation meetup={meetup} heading={2} />}
+      {meetup && <SharingNote meetup={meetup} />}
+      {failure?.isTemporary && (
+        <Banner
+          tone="warning"
+          icon={failure.code === 'offline' ? WifiOff : CircleAlert}
+          message={failure.message}
+          action={{ label: words.common.tryAgain, onPress: retry }}
+        />
+      )}
+      {field.code.length === CODE_LENGTH && !meetup && !failure && (
+        <LoadingState label={text.looking} />
+      )}
+    </Screen>
+  );
+}
+
+interface CodeField {
+  code: string;
+  problem: string | null;
+  read: (input: string) => void;
+}
+
+function useCodeField(initial: string): CodeField {
+  const client = useClient();
+  const followLink = useContext(FollowLinkContext);
+  const [{ code, problem }, setReading] = useState(() => accepted(initial, ''));
+
+  function read(input: string): void {
+    const pasted = readCode(input);
+    const link = pasted.server ? readLink(appLink(pasted.server, pasted.code)) : null;
+    if (link && otherServerOf(link, client)) followLink(link);
+    else setReading(accepted(input, code));
+  }
+  return { code, problem, read };
+}
+
+/** Bad characters are dropped, but never so as to leave a whole code: it could be another meetup's. */
+function accepted(input: string, before: string): Omit<CodeField, 'read'> {
+  const { code, problem } = readCode(input);
+  if (!problem) return { code, problem: null };
+  return { code: code.length < CODE_LENGTH ? code : before, problem: text.problems[problem] };
+}
+
+function Accept({
+  meetup,
+  onIn,
+}: {
+  meetup: Meetup;
+  onIn: (meetupId: MeetupId) => void;
+}): ReactElement {
+  const client = useClient();
+  const intent = intentFor(meetup);
+  const accept = useAction(async () => onIn(await client.meetups.join(meetup, intent)));
+  const mine = useModel(() => client.meetups.withCode(meetup.code));
+  const isIn = mine && (intent === 'save' || mine.me.joinedLive) && !accept.busy;
+  if (isIn) return <Button label={words.entry.openMeetup} onPress={() => onIn(mine.meetup.id)} />;
+  return <AcceptButton meetup={meetup} accept={accept} />;
+}
+
+const { fontFamily, fontWeight } = typography.code;
+const styles = StyleSheet.create({
+  code: {
+    fontFamily,
+    fontWeight,
+    fontSize: typography.hero.fontSize,
+    letterSpacing: 6,
+    textAlign: 'center',
+  },
+});

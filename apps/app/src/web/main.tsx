@@ -1,0 +1,41 @@
+import { createRoot } from 'react-dom/client';
+import { watchInstallOffer } from '../guest/guest-state';
+import { loadNavigator } from '../navigation/lazy-navigator';
+import { Root } from '../root';
+import { handleKey } from './keyboard';
+import { SingleTab } from './single-tab';
+
+const LOAD_REST_AFTER = 3000;
+
+createRoot(document.getElementById('root') as HTMLElement).render(
+  <SingleTab>
+    <Root />
+  </SingleTab>,
+);
+addEventListener('keydown', handleKey);
+watchInstallOffer();
+
+let untouched = true;
+
+// On a first visit, the rest of the app waits until it cannot slow the first screen down.
+const firstScreenIsUp = new Promise<void>((resolve) => {
+  const touch = (): void => {
+    untouched = false;
+    resolve();
+  };
+  for (const event of ['pointerdown', 'keydown', 'input']) {
+    addEventListener(event, touch, { once: true, capture: true });
+  }
+  addEventListener('load', () => setTimeout(resolve, LOAD_REST_AFTER));
+  if (navigator.serviceWorker?.controller) resolve();
+});
+
+firstScreenIsUp
+  .then(async () => {
+    await loadNavigator();
+    if (!('serviceWorker' in navigator)) return;
+    const { keepUpToDate } = await import('./updates');
+    await keepUpToDate(() => untouched);
+  })
+  // The app works without any of it, and the next visit tries again.
+  .catch(() => {});

@@ -1,0 +1,154 @@
+import { once } from 'node:events';
+import { readFileSync, statSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
+import { join } from 'node:path';
+import { describe, expect, test } from 'vitest';
+import { databaseFile } from '../src/db/sqlite';
+import { builtCommand, expectOneLine } from './support/command';
+import { newInstallation, temporaryFolder } from './support/installation';
+import { ok, Person } from './support/person';
+import { startLiveMeetup, startTestServer, TestServer } from './support/server';
+
+const { run, serve } = builtCommand();
+
+test('every command explains itself', async () => {
+  const { stdout } = await run({}, '--help');
+  const names = stdout.split('Commands:')[1].match(/(?<=^ {2})[a-z-]+/gm);
+  expect(names).toEqual(expect.arrayContaining(['serve', 'region', 'places', 'backup', 'restore']));
+  for (const name of names.filter((each) => each !== 'help')) {
+    expect((await run({}, name, '--help')).stdout).toContain(`Usage: meetup-eta ${name}`);
+  }
+});
+
+describe('a start that cannot succeed says in one line what to do', () => {
+  test('with a taken port', async () => {
+    const { port } = new URL((await startTestServer()).url);
+    expectOneLine(
+      await run({ ...(await newInstallation()), PORT: port }, 'serve'),
+      /is taken.*PORT/,
+    );
+  });
+
+  test('with a data folder that cannot be written, or a damaged database', async () => {
+    const DATA_DIR = temporaryFolder();
+    writeFileSync(databaseFile(DATA_DIR), 'Not a database. '.repeat(100));
+    expectOneLine(await run({ DATA_DIR }, 'serve'), /is damaged.*restore/);
+    const insideAFile = join(databaseFile(DATA_DIR), 'data');
+    expectOneLine(await run({ DATA_DIR: insideAFile }, 'serve'), /Cannot write.*Set DATA_DIR/);
+  });
+
+  test('with a PostgreSQL that is not there, and without its password', async () => {
+    const stopped = await startTestServer();
+    await stopped.close();
+    const DATABASE_URL = `postgres://meetup:hunter2@${new URL(stopped.url).host}/meetup`;
+    const result = await run({ DATABASE_URL }, 'serve');
+    expectOneLine(result, /Cannot reach PostgreSQL.*DATABASE_URL/);
+    expect(result.stderr).not.toContain('hunter2');
+  });
+});
+
+test.each([
+  ['PORT', 'eighty', 'whole number'],
+  ['PUBLIC_URL', 'meet.example.org', 'https://'],
+  ['PUBLIC_URL', 'https://example.org/meet', 'no path'],
+  ['DATABASE_URL', 'mysql://db', 'postgres://'],
+  ['TRUST_PROXY', 'caddy', 'number of proxies'],
+  ['TRUST_PROXY', '0.0.0.0/0', 'number of proxies'],
+  ['PHOTON_URL', 'none', 'https://'],
+  ['LIMIT_CODE_MISSES', '0', 'whole number'],
+  ['ANDROID_PACKAGE', 'org.example', 'together'],
+])('%s=%s is refused by name', async (name, value, advice) => {
+  await expect(startTestServer({ [name]: value })).rejects.toThrow(
+    new RegExp(`${name} .*${advice}`),
+  );
+});
+
+test('SIGTERM finishes the request under way, says goodbye to sockets and exits', async () => {
+  const server = await serve(await newInstallation());
+  const host = await server.addPerson();
+  const meetup = await host.hostNow();
+  const socket = await host.connect(meetup);
+  const slow = request(`${server.url}/meetups/${meetup.id}/status`, {
+    method: 'PUT',
+    headers: {
+      authorization: `Bearer ${host.token}`,
+      'content-type': 'application/json',
+      expect: '100-continue',
+    },
+  });
+  await once(slow, 'continue');
+
+  const exited = server.stop('SIGTERM');
+  expect(await socket.closed).toBe(1001);
+  const [answer] = await once(slow.end(JSON.stringify(server.status('paused'))), 'response');
+  expect(answer.resume().statusCode).toBe(204);
+  expect(await exited).toMatchObject({ code: 0, stderr: '' });
+  expect(await server.query('select status from live_status')).toEqual([{ status: 'paused' }]);
+});
+
+test('rotate-key adds a key to a running server', async () => {
+  const { server, host } = await startLiveMeetup(0);
+  expect((await run(server.env, 'rotate-key')).code).toBe(0);
+  expect(await server.query("select id from keys where kind = 'signing'")).toHaveLength(2);
+  expect((await host.me()).meetups).toHaveLength(1);
+});
+
+describe('backup and restore', () => {
+  test('a backup taken under writes brings back working identities and meetups', async () => {
+    const { server, host, guest, meetup } = await startLiveMeetup();
+    const file = join(temporaryFolder(), 'nightly.db');
+    expect((await run(server.env, 'backup', file)).code).toBe(0);
+    ok(await guest.share(meetup, 'arrived'));
+
+    let result;
+    void run(server.env, 'backup', file).then((finished) => (result = finished));
+    while (!result) ok(await host.share(meetup, 'on_the_way'));
+    expect(result).toMatchObject({ code: 0, stderr: '' });
+    expect(statSync(file).mode & 0o777).toBe(0o600);
+
+    const env = await newInstallation();
+    expect(await run(env, 'restore', file)).toMatchObject({ code: 0, stderr: '' });
+    const restored = await TestServer.start(env);
+    const { profileId, secret } = guest;
+    ok(await restored.call('POST', '/tokens', { profileId, secret }));
+    expect(await new Person(restored, host).view(meetup)).toEqual(await host.view(meetup));
+  });
+
+  test('a restore waits for the server to stop, and keeps the database that it replaces', async () => {
+    const { server, host } = await startLiveMeetup(0, { DATABASE_URL: undefined });
+    const file = join(temporaryFolder(), 'backup.db');
+    await run(server.env, 'backup', file);
+    await host.hostNow({ note: 'Made after the backup' });
+    expectOneLine(await run(server.env, 'restore', file), /Stop it first/);
+
+    await server.close();
+    const { stdout } = await run(server.env, 'restore', file);
+    await server.open();
+    expect((await host.me()).meetups).toHaveLength(1);
+    expect(readFileSync(/\S+replaced-\d+/.exec(stdout)[0], 'latin1')).toContain(
+      'Made after the backup',
+    );
+  });
+
+  test('wrong files are refused and left as they were', async () => {
+    const { server, host } = await startLiveMeetup(0, { DATABASE_URL: undefined });
+    const [letter, backup] = ['letter.txt', 'backup.db'].map((name) =>
+      join(temporaryFolder(), name),
+    );
+    writeFileSync(letter, 'Dear Mara');
+    for (const precious of [letter, databaseFile(server.env.DATA_DIR)]) {
+      expectOneLine(await run(server.env, 'backup', precious), /not an earlier backup/);
+    }
+    expectOneLine(await run(server.env, 'backup', join(letter, 'backup.db')), /Cannot write/);
+    expectOneLine(await run({ DATA_DIR: temporaryFolder() }, 'backup', backup), /no database/);
+    expectOneLine(await run(server.env, 'restore', backup), /no file/);
+
+    await run(server.env, 'backup', backup);
+    writeFileSync(backup, readFileSync(backup).subarray(0, 20_000));
+    for (const unfit of [letter, backup]) {
+      expectOneLine(await run(server.env, 'restore', unfit), /damaged, or is not a backup/);
+    }
+    expect(readFileSync(letter, 'utf8')).toBe('Dear Mara');
+    expect((await host.me()).meetups).toHaveLength(1);
+  });
+});

@@ -1,0 +1,61 @@
+import { MINUTE } from '@meetup-eta/core';
+import { expect, test } from 'vitest';
+import { installTown, NOODLE_BAR } from '../../../demo/town';
+import { ok, outcomeOf } from './support/person';
+import { startTestServer } from './support/server';
+
+const IN_TOWN = { destLat: NOODLE_BAR.lat, destLon: NOODLE_BAR.lon };
+const fieldIdOf = async (person, meetup) => (await person.view(meetup)).meetup.fieldId;
+
+async function download(person, { id }) {
+  const headers = { authorization: `Bearer ${await person.freshToken()}` };
+  const response = await fetch(`${person.server.url}/meetups/${id}/field`, { headers });
+  return Buffer.from(await response.arrayBuffer());
+}
+
+test('a field is built after the answer, for members only, replaced on a move and erased at the end', async () => {
+  const server = await startTestServer();
+  await installTown(server.env.DATA_DIR);
+  const [host, stranger] = [await server.addPerson(), await server.addPerson()];
+  const meetup = await host.hostNow(IN_TOWN);
+  expect(meetup.fieldId).toBeNull();
+  const [guest] = await server.addMembers(meetup, 1);
+  const socket = await guest.connect(meetup);
+  const announced = () => socket.views.get(meetup.id).meetup.fieldId;
+  await expect.poll(announced, { timeout: 50_000 }).not.toBeNull();
+
+  const [firstId, first] = [announced(), await download(host, meetup)];
+  expect(first.length).toBeGreaterThan(1000);
+  expect(first.equals(await download(guest, meetup))).toBe(true);
+  expect(outcomeOf(await stranger.call('GET', `/meetups/${meetup.id}/field`))).toBe(
+    '404 not_found',
+  );
+
+  // The second move overtakes the first one's build.
+  for (const step of [0.002, 0]) {
+    const moved = ok(await host.edit(meetup, { destLat: NOODLE_BAR.lat + step }));
+    expect(moved.meetup.fieldId).toBeNull();
+  }
+  await server.pass(0);
+  expect([null, firstId]).not.toContain(await fieldIdOf(guest, meetup));
+  expect(first.equals(await download(guest, meetup))).toBe(true);
+
+  ok(await host.act(meetup, 'end'));
+  expect(await server.query('select id from fields')).toEqual([]);
+});
+
+test('a meetup gets its field when a region comes later, or a restart cuts the build short', async () => {
+  const server = await startTestServer();
+  const host = await server.addPerson();
+  const [early, elsewhere] = [await host.hostNow(IN_TOWN), await host.hostNow()];
+  await server.pass(MINUTE);
+  await installTown(server.env.DATA_DIR);
+  await server.pass(MINUTE);
+  expect(await fieldIdOf(host, early)).not.toBeNull();
+  expect(await fieldIdOf(host, elsewhere)).toBeNull();
+
+  const interrupted = await host.hostNow(IN_TOWN);
+  await server.restart();
+  await server.pass(0);
+  expect(await fieldIdOf(host, interrupted)).not.toBeNull();
+});

@@ -1,0 +1,98 @@
+import { readdirSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { DAY, MINUTE } from '@meetup-eta/core';
+import Sqlite from 'better-sqlite3';
+import fc from 'fast-check';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { databaseFile } from '../src/db/sqlite';
+import { temporaryFolder } from './support/installation';
+import { ok, outcomeOf, PLACE } from './support/person';
+import { startLiveMeetup } from './support/server';
+
+const ON_SQLITE = { DATABASE_URL: undefined };
+
+/** The server's own connection, on which a test can set SQLite's limit on the file's size. */
+async function startWithConnection() {
+  const pragma = vi.spyOn(Sqlite.prototype, 'pragma');
+  const scene = await startLiveMeetup(1, ON_SQLITE);
+  const [connection] = pragma.mock.contexts;
+  pragma.mockRestore();
+  return { ...scene, connection };
+}
+
+test('commits are flushed to disk', async () => {
+  const { connection } = await startWithConnection();
+  const FULL = 2;
+  expect(connection.pragma('synchronous', { simple: true })).toBe(FULL);
+});
+
+test('a locked database gives 503 to writes, still serves reads, and recovers by itself', async () => {
+  const { server, host, guest, meetup } = await startLiveMeetup(1, ON_SQLITE);
+  const plan = await guest.plan();
+  const socket = await host.connect(meetup);
+  const intruder = new Sqlite(databaseFile(server.env.DATA_DIR));
+  onTestFinished(() => intruder.close());
+
+  intruder.exec('begin immediate');
+  const refused = await guest.share(meetup, 'on_the_way');
+  expect([outcomeOf(refused), refused.headers.get('retry-after')]).toEqual([
+    '503 unavailable',
+    '2',
+  ]);
+  expect((await socket.share(meetup, server.status('paused'))).error.code).toBe('unavailable');
+  expect((await guest.rowOf(meetup)).status).toBe('waiting');
+  expect(socket.ofType('changes')).toEqual([]);
+
+  // A token is still renewed, or nobody could read for long.
+  await server.pass(DAY);
+  expect((await guest.view(plan)).meetup.state).toBe('live');
+  intruder.exec('rollback');
+  await server.pass(MINUTE);
+  expect(await guest.noticeKinds()).toEqual(['went_live']);
+});
+
+test('a full disk gives 503, leaves nothing half made, and recovers by itself', async () => {
+  const { host, connection } = await startWithConnection();
+  const create = () =>
+    host.call('POST', '/meetups', { ...PLACE, mode: 'now', note: '👨‍👩‍👧‍👦'.repeat(200) });
+  connection.pragma('max_page_count = 1');
+  expect(outcomeOf(await create())).toBe('503 unavailable');
+  expect(connection.prepare('select count(*) from codes').pluck().get()).toBe(1);
+
+  connection.pragma('max_page_count = 100000');
+  ok(await create());
+  expect((await host.me()).meetups).toHaveLength(2);
+  expect(connection.pragma('integrity_check', { simple: true })).toBe('ok');
+});
+
+test('the data folder and its files are private to their owner', async () => {
+  const DATA_DIR = join(temporaryFolder(), 'new');
+  await startLiveMeetup(0, { ...ON_SQLITE, DATA_DIR });
+  const modeOf = (name) => (statSync(join(DATA_DIR, name)).mode & 0o777).toString(8);
+  expect(modeOf('.')).toBe('700');
+  expect(readdirSync(DATA_DIR).map(modeOf)).toEqual(['600', '600', '600']);
+});
+
+test('the stray copies that SQLite leaves when it moves rows are gone after the next sweep', async () => {
+  const { server, host, connection } = await startWithConnection();
+  const insert = connection.prepare('insert into codes values (?, ?, null, 0)');
+  const resize = connection.prepare('update codes set "meetupId" = ? where code = ?');
+  const remove = connection.prepare('delete from codes where code = ?');
+  const random = fc.sample(fc.noBias(fc.nat()), { seed: 1, numRuns: 240_000 });
+  const below = (bound) => random.pop() % bound;
+  connection.transaction(() => {
+    const rows = [];
+    for (let step = 0; step < 60_000; step++) {
+      const [action, text] = [below(100), 'STRAY'.repeat(30 + below(60))];
+      if (action < 45 || rows.length === 0) rows.push(step) && insert.run(`${step}`, text);
+      else if (action < 60) resize.run(text, `${rows[below(rows.length)]}`);
+      else remove.run(`${rows.splice(below(rows.length), 1)}`);
+    }
+    for (const row of rows) resize.run('KEPT-'.repeat(60), `${row}`);
+  })();
+
+  ok(await host.call('DELETE', '/me'));
+  expect((await server.everythingStored()).includes('STRAY')).toBe(true);
+  await server.pass(MINUTE);
+  expect((await server.everythingStored()).includes('STRAY')).toBe(false);
+});

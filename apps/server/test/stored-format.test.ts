@@ -1,0 +1,70 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { DAY } from '@meetup-eta/core';
+import Sqlite from 'better-sqlite3';
+import { expect, test } from 'vitest';
+import { restore } from '../src/db/backup';
+import { databaseFile, formatOf } from '../src/db/sqlite';
+import { readSettings } from '../src/settings';
+import { newInstallation } from './support/installation';
+import { ok, outcomeOf, Person } from './support/person';
+import { startTestServer, TestServer } from './support/server';
+
+// Each release that changes the format adds a database here, with the same people and meetups.
+// Earlier ones are never edited. They hold no keys: the server makes new ones.
+const FIXTURES = new URL('fixtures/', import.meta.url);
+const formats = readdirSync(FIXTURES).filter((name) => /^format-\d+\.db$/.test(name));
+
+async function signIn(server, displayName) {
+  const secret = `the-secret-of-${displayName.toLowerCase()}-in-the-format-fixture`;
+  const body = { displayName, avatarId: 0, secret };
+  return new Person(server, ok(await server.call('POST', '/identities', body)));
+}
+
+test.each(formats)('%s opens with its identities, meetups and notices working', async (name) => {
+  const env = await newInstallation();
+  await restore(readSettings(env), fileURLToPath(new URL(name, FIXTURES)));
+  const server = await TestServer.start(env);
+  const [tom, ivy] = [await signIn(server, 'Tom'), await signIn(server, 'Ivy')];
+
+  const { meetups, notices } = await tom.me();
+  const titled = (title) => meetups.find(({ meetup }) => meetup.title === title);
+  expect(notices).toMatchObject([{ kind: 'edited', parts: ['note'] }]);
+  expect(titled('Dinner').participants).toMatchObject([
+    { displayName: 'Mara', role: 'host', status: 'waiting' },
+    { displayName: 'Tom', avatarId: 9, status: 'on_the_way', etaAt: '2027-01-08T18:12:00.000Z' },
+  ]);
+  ok(await tom.share(titled('Dinner').meetup, 'arrived'));
+  expect(outcomeOf(await ivy.join(titled('Dinner').meetup))).toBe('403 removed');
+
+  await server.pass(2 * DAY);
+  expect(ok(await server.preview(titled('Five-a-side').meetup)).meetup).toMatchObject({
+    note: 'Pitch 3',
+    startsAt: '2027-01-16T18:00:00.000Z',
+  });
+});
+
+test("today's format has a fixture, so it cannot change without a migration", async () => {
+  const server = await startTestServer({ DATABASE_URL: undefined });
+  const describe = (file) => {
+    const db = new Sqlite(file, { readonly: true });
+    const schema = db.prepare('select sql from sqlite_schema order by name').pluck().all();
+    const version = formatOf(db);
+    db.close();
+    return { version, schema: schema.join(';').replace(/\s+/g, ' ') };
+  };
+  const today = describe(databaseFile(server.env.DATA_DIR));
+  expect(describe(fileURLToPath(new URL(`format-${today.version}.db`, FIXTURES)))).toEqual(today);
+});
+
+test('a newer database is refused and left untouched', async () => {
+  const server = await startTestServer();
+  await server.addPerson();
+  await server.close();
+  await server.query('insert into migrations values (99)');
+  const bytes = () =>
+    server.env.DATABASE_URL ?? readFileSync(databaseFile(server.env.DATA_DIR), 'hex');
+  const before = bytes();
+  await expect(server.open()).rejects.toThrow(/format 99.*upgrade/);
+  expect(bytes() === before).toBe(true);
+});

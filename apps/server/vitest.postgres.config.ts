@@ -1,0 +1,9 @@
+import { fileURLToPath } from 'node:url';
+import { defineConfig } from 'vitest/config';
+import base from '../../vitest.config';
+
+// For scripts/with-postgres.ts: every test that starts a server, and those that need PostgreSQL.
+export default defineConfig({
+  root: fileURLToPath(new URL('.', import.meta.url)),
+  test: { ...base.test, include: ['test/*.test.ts', 'test/postgres/*.postgres.ts'] },
+});

@@ -1,0 +1,89 @@
+import { NOODLE_BAR } from './places';
+
+// What people do in the web app, by the names that they see. Each waits for what it acts on, and
+// `see` fails if its element never shows.
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const tap = (page, name) => button(page, name).last().click();
+
+export async function see(locator) {
+  await locator.filter({ visible: true }).first().waitFor();
+  return true;
+}
+
+/** A person's row, by what a screen reader would say of it. */
+export const seeRow = (page, name) => see(button(page, name));
+export const seeText = (page, text) => see(page.getByText(text));
+export const seeHeading = (page, name) => see(page.getByRole('heading', { name }));
+
+/** Passes the notification explanation, where the browser has yet to be asked. */
+async function passExplanation(page, next) {
+  const later = button(page, 'Not now');
+  await see(later.or(next));
+  if (await later.isVisible()) await later.click();
+  await see(next);
+}
+
+export async function onboard(page, name) {
+  await page.goto('/');
+  await page.getByLabel('Your name').fill(name);
+  await tap(page, 'Continue');
+  await passExplanation(page, button(page, 'Create'));
+}
+
+/** From a cold link: one field and one tap. */
+export async function acceptInvitation(page, code, name, action = 'Join now') {
+  await page.goto(`/join/${code}`);
+  await page.getByLabel('Your name').fill(name);
+  await tap(page, action);
+  await passExplanation(page, button(page, 'More'));
+}
+
+/** Picks a place by searching for it, or else by pasting a link to the noodle bar. */
+export async function pickPlace(page, { search, result } = {}) {
+  const link = `https://www.google.com/maps/place/Harbor+Noodle+Bar/@44.1,-70.2,15z/data=!3d${NOODLE_BAR.lat}!4d${NOODLE_BAR.lon}`;
+  await page.getByLabel('Search places').fill(search ?? link);
+  await button(page, result ?? 'Use this spot')
+    .first()
+    .click();
+}
+
+/** From Home to the new meetup's screen. `date` and `time` are on the destination's clock. */
+export async function createMeetup(page, { place, title, note, date, time, weekly } = {}) {
+  await tap(page, 'Create');
+  await pickPlace(page, place);
+  if (title) await page.getByLabel('Title').fill(title);
+  if (note) await page.getByLabel('Arrival note').fill(note);
+  if (date) {
+    await page.getByRole('radio', { name: 'Scheduled' }).click();
+    await page.getByLabel('Date', { exact: true }).fill(date);
+    await page.getByLabel('Time', { exact: true }).fill(time);
+  }
+  if (weekly) await page.getByRole('switch', { name: 'Repeats weekly' }).click();
+  await tap(page, 'Create meetup');
+  const code = await page.getByTestId('meetup-code').textContent();
+  await tap(page, 'Open meetup');
+  return code;
+}
+
+/** Chooses from the meetup's menu, and confirms if it asks. */
+export async function choose(page, item, confirmation) {
+  await tap(page, 'More');
+  await page.getByRole('dialog').getByRole('button', { name: item }).click();
+  if (confirmation)
+    await page.getByRole('dialog').getByRole('button', { name: confirmation, exact: true }).click();
+}
+
+/** Everything that a page sends from now on, by HTTP or over its socket. */
+export function recordSent(page) {
+  const sent = [];
+  page
+    .context()
+    .on('request', (request) =>
+      sent.push(JSON.stringify([request.url(), request.headers(), request.postData()])),
+    );
+  page.on('websocket', (socket) =>
+    socket.on('framesent', ({ payload }) => sent.push(String(payload))),
+  );
+  return sent;
+}
