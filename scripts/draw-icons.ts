@@ -1,4 +1,4 @@
-/** Draws the phone app's icons and launch screens. Run it after changing the mark or the colours. */
+/** Draws the app's icons and launch screens. Run it after changing the mark or the colours. */
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -30,14 +30,19 @@ function write(path: string, content: string | Buffer): void {
   writeFileSync(file, content);
 }
 
-function png(pixels: number, cornerRadius: number): Buffer {
+function tile(cornerRadius: number): string {
   const inset = (TILE - 24) / 2;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${TILE} ${TILE}">
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${TILE} ${TILE}">
     <rect width="${TILE}" height="${TILE}" rx="${cornerRadius}" fill="${ACCENT}"/>
     <path d="${MARK}" fill="${PAPER}" fill-rule="evenodd" transform="translate(${inset} ${inset})"/>
   </svg>`;
+}
+
+function png(pixels: number, cornerRadius: number): Buffer {
   const fitTo = { mode: 'width', value: pixels } as const;
-  return new Resvg(svg, { fitTo, font: { loadSystemFonts: false } }).render().asPng();
+  return new Resvg(tile(cornerRadius), { fitTo, font: { loadSystemFonts: false } })
+    .render()
+    .asPng();
 }
 
 /** The App Store refuses an icon with an alpha channel. */
@@ -113,3 +118,7 @@ write(
   'modules/live-view/android/src/main/res/drawable/notification_icon.xml',
   vector(24, 24, markLayer(24)),
 );
+
+write('public/icon.svg', `${tile(8)}\n`);
+write('public/apple-touch-icon.png', png(180, 0));
+for (const pixels of [192, 512]) write(`public/icon-${pixels}.png`, png(pixels, 0));

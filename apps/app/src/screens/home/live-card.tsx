@@ -47,7 +47,6 @@ export function LiveCard({ card }: { card: MeetupCard }): ReactElement {
           {card.avatarIds.length > 0 && (
             <View style={styles.avatars}>
               {card.avatarIds.map((avatarId, place) => (
-                // biome-ignore lint/suspicious/noArrayIndexKey: two people can share an avatar
                 <View key={place} style={styles.avatar}>
                   <Avatar avatarId={avatarId} size={30} />
                 </View>
