@@ -68,7 +68,7 @@ it('dinner for six who walk, cycle, ride and drive', async () => {
   await moveTo(sam, HOMES.ridgeLane.along(0.5));
   await seeRow(mara, /^Sam, On the way, 18:0\d$/);
   await travelBy(lee, 'Transit');
-  await lee.getByLabel('Travel minutes').fill('45');
+  await lee.getByRole('textbox', { name: 'Travel minutes' }).fill('45');
   await tap(lee, 'Use these minutes');
   await lee.keyboard.press('Escape');
   await tap(lee, "I'm leaving");
