@@ -3,6 +3,7 @@ import { PNG } from 'pngjs';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { HOMES, installTown, NOODLE_BAR } from '../../demo/town';
 import { startBrowserWorld } from '../support/browser';
+import { onboard } from '../support/pages';
 
 const DELI = {
   geometry: { type: 'Point', coordinates: [-73.9874, 40.7223] },
@@ -41,11 +42,7 @@ async function openPicker(world, { setUp, ...options } = {}) {
   const button = (name) => page.getByRole('button', { name, exact: true });
   const field = (name) => page.getByRole('textbox', { name, exact: true });
 
-  await page.goto('/');
-  await field('Your name').fill('Mara');
-  await button('Continue').click();
-  await page.getByRole('heading', { name: 'Know when to leave' }).waitFor();
-  await button(/^(Not now|Continue)$/).click();
+  await onboard(page, 'Mara');
   await button('Create').click();
 
   /** Submits the form, and gives the meetup that the server made. */
