@@ -48,11 +48,7 @@ export class EventChannel {
     if (client !== this.#client) return;
     client.on('notification', ({ payload = '[]' }) => this.listener(JSON.parse(payload)));
     this.listener([{ type: 'resync' }]);
-    // A connection that only listens would never learn that it has been cut.
-    this.#timer = setInterval(
-      () => client.query('select 1').catch(() => this.#replace(client)),
-      CHECK_EVERY,
-    );
+    this.#keepChecking(client);
   }
 
   async close(): Promise<void> {
@@ -60,6 +56,17 @@ export class EventChannel {
     this.#client = undefined;
     clearTimeout(this.#timer);
     await client?.end();
+  }
+
+  /** A connection that only listens would never learn that it has been cut. */
+  #keepChecking(client: pg.Client): void {
+    if (client !== this.#client) return;
+    this.#timer = setTimeout(() => {
+      client.query('select 1').then(
+        () => this.#keepChecking(client),
+        () => this.#replace(client),
+      );
+    }, CHECK_EVERY);
   }
 
   #replace(lost: pg.Client | undefined): void {
