@@ -1,6 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
-import base from '../../vitest.config';
+import base from '../../vitest.config.ts';
 
 // For scripts/with-postgres.ts: every test that starts a server, and those that need PostgreSQL.
 export default defineConfig({

@@ -175,22 +175,25 @@ describe('a socket', () => {
   });
 
   test('that stops reading is dropped, and the others carry on', async () => {
-    const settings = { LIMIT_CALLS_PER_MINUTE: '100000', METRICS_TOKEN: 't'.repeat(16) };
+    const settings = {
+      LIMIT_CALLS_PER_MINUTE: '9999',
+      LIMIT_PLANS_PER_HOUR: '9999',
+      METRICS_TOKEN: 't'.repeat(16),
+    };
     const { server, host, guest, meetup } = await startLiveMeetup(1, settings);
     const family = '👨‍👩‍👧‍👦';
     ok(await host.edit(meetup, { note: family.repeat(200), destAddress: family.repeat(200) }));
-    const [stalled, healthy] = [await guest.connect(), await host.connect(meetup)];
+    const [stalled, healthy] = [await guest.connect(meetup), await host.connect(meetup)];
     const openSockets = async () => {
       const authorization = `Bearer ${settings.METRICS_TOKEN}`;
       const metrics = await server.call('GET', '/metrics', undefined, { authorization });
       return Number(/^meetup_eta_sockets (\d+)/m.exec(metrics.body)[1]);
     };
 
-    // Each request is for a view of 10 kB that is never read.
+    // Each edit sends a view of 10 kB, and the system's own buffers must fill first.
     stalled.ws.pause();
-    for (let round = 0; round < 5000 && (await openSockets()) === 2; round++) {
-      for (let each = 0; each < 10; each++)
-        stalled.send({ type: 'subscribe', meetupId: meetup.id });
+    for (let edits = 0; edits < 3000 && (await openSockets()) === 2; edits++) {
+      ok(await host.edit(meetup, { locked: edits % 2 === 0 }));
     }
     expect(await openSockets()).toBe(1);
     ok(await guest.share(meetup, 'paused'));
