@@ -51,11 +51,11 @@ describe('my trip', () => {
 
   it('marks my own row as approximate, given by hand, or not sent', async () => {
     const { world, sam, id, myRow } = await meet();
-    expect(myRow().notes).toBe('approx.');
+    expect(myRow()).toMatchObject({ timeNote: 'approx.', notes: '' });
     sam.device.setOnline(false);
     sam.client.sharing.addFiveMinutes(id);
     await world.settle();
-    expect(myRow().notes).toBe('set by you · not sent yet');
+    expect(myRow()).toMatchObject({ timeNote: 'set by you', notes: 'not sent yet' });
   });
 
   it.each([

@@ -32,7 +32,13 @@ const itemsOf = (members, choices) =>
   timelineOf(nameApart(members), now, { query: '', open: OPEN_AT_FIRST, ...choices });
 const keysOf = (members, choices) => itemsOf(members, choices).map(({ key }) => key);
 const rowOf = (participant, facts) =>
-  personModel(nameApart([participant])[0], { me: null, myNotes: [], now, formats, ...facts });
+  personModel(nameApart([participant])[0], {
+    me: null,
+    myNotes: { onTime: 'approx.', onStatus: ['not sent yet'] },
+    now,
+    formats,
+    ...facts,
+  });
 
 describe('the timeline', () => {
   it('gathers the arrived above now, then runs by time, with the timeless last', () => {
@@ -98,15 +104,15 @@ describe('the timeline', () => {
 
 describe('a row', () => {
   it('says name, status, time, notes and badges', () => {
-    const row = rowOf(member('Sam', 7, { role: 'host' }), { me: 'Sam', myNotes: ['approx.'] });
+    const row = rowOf(member('Sam', 7, { role: 'host' }), { me: 'Sam' });
     expect(row).toMatchObject({
       timeLeft: '7 min',
-      spoken: 'Sam, On the way, 19:31, approx., Host, You',
+      spoken: 'Sam, On the way, 19:31, approx., not sent yet, Host, You',
     });
   });
 
   it('keeps my notes off the rows of others', () => {
-    expect(rowOf(member('Noor', 7), { me: 'Sam', myNotes: ['approx.'] }).notes).toBe('');
+    expect(rowOf(member('Noor', 7), { me: 'Sam' }).spoken).toBe('Noor, On the way, 19:31');
   });
 
   it('shows a dash without a time, and "due" once the time has passed', () => {

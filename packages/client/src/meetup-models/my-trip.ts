@@ -4,6 +4,7 @@ import type { Client } from '../client';
 import type { EtaSource } from '../sharing/eta';
 import type { TravelMode } from '../storage/records';
 import { type Hindrance, hindranceToSharing } from './hindrance';
+import type { MyNotes } from './people';
 
 /** Each is a method of `client.sharing`. */
 export type Step = keyof typeof words.trip.steps;
@@ -46,15 +47,19 @@ export function myTripModel(client: Client, meetup: Meetup): MyTripModel {
   };
 }
 
-const NOTES: Partial<Record<EtaSource, string>> = {
+const TIME_NOTES: Partial<Record<EtaSource, string>> = {
   approximate: words.time.approx,
   given_time: words.timeline.givenByMe,
-  no_fix: words.timeline.noFix,
 };
 
-/** What one's own row says that the others' copies of it cannot. */
-export function myNotesOf(client: Client, id: MeetupId): string[] {
+export function myNotesOf(client: Client, id: MeetupId): MyNotes {
   const source = client.sharing.sourceOf(id);
-  const notes = [source && NOTES[source], client.outbox.isHeldUp(id) && words.timeline.notSent];
-  return notes.filter((note) => typeof note === 'string');
+  const { noFix, notSent } = words.timeline;
+  return {
+    onTime: (source && TIME_NOTES[source]) ?? '',
+    onStatus: [
+      ...(source === 'no_fix' ? [noFix] : []),
+      ...(client.outbox.isHeldUp(id) ? [notSent] : []),
+    ],
+  };
 }

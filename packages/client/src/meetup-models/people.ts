@@ -29,16 +29,23 @@ export interface PersonModel {
   hasTime: boolean;
   /** "7 min", or the weekday of a time far off. */
   timeLeft: string;
-  /** "approx. · not sent yet" */
+  /** "approx." or "set by you", on one's own row. */
+  timeNote: string;
+  /** "last update 7 min ago · not sent yet" */
   notes: string;
   isStale: boolean;
   spoken: string;
 }
 
+/** What only this device knows about its owner's row. */
+export interface MyNotes {
+  onTime: string;
+  onStatus: string[];
+}
+
 export interface RowFacts {
   me: ProfileId | null;
-  /** What only this device knows about its owner's row. */
-  myNotes: string[];
+  myNotes: MyNotes;
   now: Instant;
   formats: Formats;
 }
@@ -66,8 +73,9 @@ export function personModel({ participant, name }: Person, facts: RowFacts): Per
   const stale = isStale(participant, now);
   const notes = [
     ...(stale ? [lastUpdateOf(participant, now)] : []),
-    ...(isMe ? facts.myNotes : []),
+    ...(isMe ? facts.myNotes.onStatus : []),
   ];
+  const timeNote = isMe ? facts.myNotes.onTime : '';
   const time = status === 'arrived' ? '' : describeEta(participant, now, formats);
   const isCountingDown = isExpected(status) && etaAt !== null && etaAt >= now && !stale;
   // The badges come last, after words that no name can remove, so a name cannot pass for one.
@@ -75,6 +83,7 @@ export function personModel({ participant, name }: Person, facts: RowFacts): Per
     name,
     words.status[status],
     time === words.time.none ? words.timeline.noTime : time,
+    timeNote,
     ...notes,
     isHost && words.group.host,
     isMe && words.group.you,
@@ -89,6 +98,7 @@ export function personModel({ participant, name }: Person, facts: RowFacts): Per
     time,
     hasTime: etaAt !== null,
     timeLeft: isCountingDown ? timeLeftUntil(etaAt, now, formats) : '',
+    timeNote,
     notes: notes.join(' · '),
     isStale: stale,
     spoken: spoken.filter(Boolean).join(', '),

@@ -22,7 +22,7 @@ export function personDetailsOf(
   const participant = live.people.find((each) => each.participant.profileId === id)?.participant;
   if (!row || !participant) return null;
   const facts = [
-    words.timeline.updated(format('time', participant.updatedAt, client.formats())),
+    !row.isStale && words.timeline.updated(format('time', participant.updatedAt, client.formats())),
     row.name !== participant.displayName && words.timeline.laterNamesake,
   ];
   return {

@@ -15,7 +15,7 @@ export const meetup = {
   at: (time: string) => `at ${time}`,
   onDayAt: (day: string, time: string) => `on ${day} at ${time}`,
   saved: (count: number) => (count === 0 ? 'Nobody has saved it yet' : `${people(count)} saved it`),
-  endedMessage: 'Sharing has stopped, and all statuses are gone.',
+  endedMessage: 'Sharing has stopped for everyone.',
   nextWeek: 'Next week',
   forget: 'Remove from this device',
   unknown: "This meetup isn't on this device",
@@ -33,6 +33,7 @@ export const meetup = {
 export const timeline = {
   now: (time: string) => `Now ${time}`,
   noTime: 'no time',
+  noGroupTime: 'No times yet',
   underAMinute: '<1 min',
   notSent: 'not sent yet',
   givenByMe: 'set by you',
@@ -81,7 +82,7 @@ export const trip = {
   typeMinutes: 'Type travel minutes',
   estimateInstead: 'Estimate it for me',
   keepAwake: 'Keep the screen on',
-  stopsWhenLocked: 'A browser stops sharing while the screen is locked.',
+  stopsWhenLocked: "A browser can't share from a locked screen.",
   onlyStatusShared: 'Only your status and time are shared',
 } as const;
 
@@ -153,6 +154,7 @@ export const leaveBy = {
 export const menu = {
   hosting: 'Host controls',
   needsConnection: "You're offline. Changing or leaving the meetup needs a connection.",
+  invitation: 'Share the invitation',
   edit: 'Edit',
   lock: 'Lock meetup',
   lockHint: 'Nobody new can join',
@@ -225,7 +227,7 @@ export const whatsShared = {
   title: "What's shared",
   promise: 'Your position never leaves your phone. Your time is worked out here.',
   lastMessage: 'The last status this device sent',
-  sentAt: (day: string, time: string) => `Sent ${day}, ${time}, exactly as shown`,
+  sentAt: (day: string, time: string) => `Sent ${day}, ${time}. Nothing is left out.`,
   nothingSent: 'Nothing yet. A status is sent only after you join a live meetup.',
   meaning: (status: string, time: string | null) =>
     time === null ? status : `${status}, there at ${time}`,

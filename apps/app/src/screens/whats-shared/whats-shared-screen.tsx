@@ -44,7 +44,7 @@ function Message({ text, meaning, sent }: LastSentModel): ReactElement {
   return (
     <>
       <Text variant="strong">{meaning}</Text>
-      <Text variant="small" selectable style={styles.message}>
+      <Text variant="badge" selectable style={styles.message}>
         {text}
       </Text>
       <Text variant="small" color="muted">
@@ -76,9 +76,11 @@ function Topic({ icon, title, text }: { icon: Glyph; title: string; text: string
 const useStyles = themedStyles((colors) => ({
   message: {
     fontFamily: typography.code.fontFamily,
-    padding: space.md,
-    borderRadius: radius.control,
-    backgroundColor: colors.background,
+    fontWeight: '400',
+    paddingVertical: space.sm,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
   },
   topic: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, marginTop: space.sm },
   disc: { padding: 10, borderRadius: radius.round, backgroundColor: colors.accentTint },

@@ -3,22 +3,30 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../ui/text';
 import { radius, size, space, themedStyles } from '../../../ui/theme';
-import { Touchable } from '../../../ui/touchable';
 import { useOpenPanel } from '../sheets/panel';
 import { ArrivingAvatar } from './arriving-avatar';
+import { PersonButton } from './person-button';
 import { NameLine, StatusLine } from './person-labels';
+
+/** Up to this many share a line with the word "Arrived". More go under it. */
+const MOST_ON_A_LINE = 2;
 
 /** The few who have arrived, together above "now". */
 export function Gathering({ people }: { people: PersonModel[] }): ReactElement {
   const styles = useStyles();
+  const isCrowd = people.length > MOST_ON_A_LINE;
+  const status = (
+    <View style={isCrowd ? styles.above : styles.beside}>
+      <StatusLine status="arrived" />
+    </View>
+  );
   return (
     <View style={styles.gathering}>
+      {isCrowd && status}
       {people.map((person) => (
         <Guest key={person.id} {...person} />
       ))}
-      <View style={styles.status}>
-        <StatusLine status="arrived" />
-      </View>
+      {!isCrowd && status}
     </View>
   );
 }
@@ -27,8 +35,8 @@ const Guest = memo(function Guest(person: PersonModel): ReactElement {
   const styles = useStyles();
   const open = useOpenPanel();
   return (
-    <Touchable
-      aria-label={person.spoken}
+    <PersonButton
+      spoken={person.spoken}
       onPress={() => open({ kind: 'person', id: person.id })}
       style={styles.guest}
     >
@@ -41,7 +49,7 @@ const Guest = memo(function Guest(person: PersonModel): ReactElement {
           </Text>
         ) : null}
       </View>
-    </Touchable>
+    </PersonButton>
   );
 });
 
@@ -62,8 +70,9 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
-    borderRadius: radius.control,
+    paddingVertical: space.xs,
   },
   texts: { flexShrink: 1 },
-  status: { marginLeft: 'auto', paddingVertical: space.xs },
+  above: { width: '100%', paddingTop: 6 },
+  beside: { marginLeft: 'auto', paddingVertical: space.xs },
 }));

@@ -18,17 +18,22 @@ export function GroupTime({
 }: GroupModel): ReactElement {
   return (
     <View style={styles.group}>
-      {state === 'everyone_here' ? (
+      {state === 'everyone_here' && (
         <Text variant="display" color="arrived" heading={2} tabular={false}>
           {value}
         </Text>
-      ) : (
+      )}
+      {state === 'unknown' && (
+        <Text variant="hero" color="muted" heading={2}>
+          {words.timeline.noGroupTime}
+        </Text>
+      )}
+      {(state === 'expected' || state === 'stale') && (
         <BigTime
           label={label}
           labelColor="muted"
           time={value}
-          spokenTime={state === 'unknown' ? words.timeline.noTime : value}
-          color={state === 'expected' ? 'text' : 'muted'}
+          color={state === 'stale' ? 'muted' : 'text'}
         />
       )}
       {mostHere && <Text variant="heading">{mostHere}</Text>}

@@ -18,10 +18,11 @@ import { radius, size } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 import { MeetupActions, MeetupHeader } from '../meetup-header';
 import { GroupTime } from './group-time';
+import { KeepScreenOn } from './keep-screen-on';
 import { TimeColumnProvider, useTimeColumn } from './time-column';
 import { Timeline } from './timeline';
 import { StepButtons, TimeChips } from './trip-controls';
-import { HindranceBanner, KeepScreenOn, LeaveByBanner } from './trip-notices';
+import { HindranceBanner, LeaveByBanner } from './trip-notices';
 
 /** In a window lower than this, the whole footer would leave the list too little room. */
 const LOW_WINDOW = 540;
@@ -46,6 +47,11 @@ function Board({ view }: { view: View }): ReactElement {
   const isCramped = useWindowDimensions().height < LOW_WINDOW || hasLargeText;
   const fixed = isCramped && trip.mainStep ? [trip.mainStep] : trip.steps;
   const loose = trip.steps.filter((step) => !fixed.includes(step));
+  const hindrance = trip.hindrance && (
+    <HindranceBanner meetupId={meetup.id} hindrance={trip.hindrance} />
+  );
+  // Nothing is shared until this is answered, so it must not scroll out of sight.
+  const isAsking = trip.hindrance?.remedy === 'accept' && !isCramped;
   const extras = (
     <>
       {trip.needsFixes && <KeepScreenOn />}
@@ -60,6 +66,7 @@ function Board({ view }: { view: View }): ReactElement {
       actions={<MeetupActions meetupId={meetup.id} />}
       footer={
         <>
+          {isAsking && hindrance}
           {!isCramped && <TimeChips {...mine} />}
           <StepButtons {...mine} steps={fixed} />
         </>
@@ -71,7 +78,7 @@ function Board({ view }: { view: View }): ReactElement {
           <>
             <MeetupHeader view={view} />
             <GroupTime {...live.group} />
-            {trip.hindrance && <HindranceBanner meetupId={meetup.id} hindrance={trip.hindrance} />}
+            {!isAsking && hindrance}
             <LeaveByBanner meetup={meetup} />
             {live.isLarge && extras}
           </>
@@ -80,8 +87,8 @@ function Board({ view }: { view: View }): ReactElement {
           <>
             {live.people.length === 1 && <Invite meetupId={meetup.id} />}
             {!live.isLarge && extras}
-            <GuestOffers />
             <PrivacyLink meetupId={meetup.id} />
+            <GuestOffers />
           </>
         }
       />

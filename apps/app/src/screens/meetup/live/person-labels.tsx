@@ -25,10 +25,10 @@ type StatusProps = Pick<PersonModel, 'status'> & Partial<Pick<PersonModel, 'note
 export function StatusLine({ status, notes, isStale }: StatusProps): ReactElement {
   const { icon, color } = LOOKS[status];
   return (
-    <View style={styles.line}>
+    <View>
       <IconLine icon={icon} color={isStale ? 'muted' : color} text={words.status[status]} />
       {notes ? (
-        <Text variant="small" color="muted" style={styles.fitted}>
+        <Text variant="small" color="muted">
           {notes}
         </Text>
       ) : null}
@@ -40,7 +40,7 @@ export function StatusLine({ status, notes, isStale }: StatusProps): ReactElemen
 export function NameLine(person: Pick<PersonModel, 'name' | 'isHost' | 'isMe'>): ReactElement {
   return (
     <View style={styles.line}>
-      <Text variant="strong" style={[styles.fitted, styles.clipped]}>
+      <Text variant="strong" style={styles.name}>
         {person.name}
       </Text>
       <RoleBadges {...person} />
@@ -59,7 +59,7 @@ export function RoleBadges({ isHost, isMe }: Pick<PersonModel, 'isHost' | 'isMe'
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-  fitted: { maxWidth: '100%' },
+
   // Stacked accents would otherwise climb over the rows above.
-  clipped: { overflow: 'hidden' },
+  name: { maxWidth: '100%', overflow: 'hidden' },
 });

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { Avatar } from '../../../ui/avatar';
 import { Text } from '../../../ui/text';
 import { radius, space, themedStyles } from '../../../ui/theme';
-import { Touchable } from '../../../ui/touchable';
 import { useOpenPanel } from '../sheets/panel';
+import { PersonButton } from './person-button';
 import { NameLine, StatusLine } from './person-labels';
 import { AVATAR, useTimeColumn } from './time-column';
 
@@ -13,13 +13,18 @@ export const PersonRow = memo(function PersonRow(person: PersonModel): ReactElem
   const styles = useStyles();
   const open = useOpenPanel();
   const { width } = useTimeColumn();
-  const { id, time, timeLeft, isStale } = person;
+  const { id, time, timeLeft, timeNote, isStale } = person;
   const ink = isStale || !person.hasTime ? 'muted' : 'text';
   const { before, digits, after } = splitClock(time);
   const period = `${before}${after}`.trim();
+  const note = timeNote ? (
+    <Text variant="small" color="muted">
+      {timeNote}
+    </Text>
+  ) : null;
   return (
-    <Touchable
-      aria-label={person.spoken}
+    <PersonButton
+      spoken={person.spoken}
       onPress={() => open({ kind: 'person', id })}
       style={styles.row}
     >
@@ -46,13 +51,19 @@ export const PersonRow = memo(function PersonRow(person: PersonModel): ReactElem
             {time}
           </Text>
         ) : null}
+        {width === 0 && note}
       </View>
-      {width > 0 && timeLeft ? (
-        <Text variant="caption" color="muted" tabular style={styles.timeLeft}>
-          {timeLeft}
-        </Text>
-      ) : null}
-    </Touchable>
+      {width > 0 && (
+        <View style={styles.end}>
+          {timeLeft ? (
+            <Text variant="caption" color="muted" tabular>
+              {timeLeft}
+            </Text>
+          ) : null}
+          {note}
+        </View>
+      )}
+    </PersonButton>
   );
 });
 
@@ -75,5 +86,5 @@ const useStyles = themedStyles((colors) => ({
   },
   stale: { borderStyle: 'dashed', borderColor: colors.outline },
   texts: { flex: 1, marginLeft: space.md },
-  timeLeft: { marginLeft: space.sm },
+  end: { alignItems: 'flex-end', marginLeft: space.sm },
 }));

@@ -5,7 +5,7 @@ import { Text } from '../../../ui/text';
 import { space, themedStyles } from '../../../ui/theme';
 import { useTimeColumn } from './time-column';
 
-const LONGEST_GAP = 36;
+const LONGEST_GAP = 28;
 
 type StopProps = Pick<Extract<TimelineItem, { kind: 'person' }>, 'gap' | 'rail'> & {
   children: ReactNode;

@@ -11,12 +11,12 @@ import { words } from '@meetup-eta/wording';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { IconButton } from '../../../ui/icon-button';
 import { column } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { TextField } from '../../../ui/text-field';
-import { space } from '../../../ui/theme';
+import { space, themedStyles } from '../../../ui/theme';
 import { HasOpenedContext } from './arriving-avatar';
 import { Gathering } from './gathering';
 import { PersonRow } from './person-row';
@@ -31,6 +31,8 @@ interface TimelineProps {
 }
 
 export function Timeline({ live, above, below }: TimelineProps): ReactElement {
+  const styles = useStyles();
+  const [heights, setHeights] = useState({ list: 0, content: 0 });
   const [choices, setChoices] = useState<TimelineChoices>({ query: '', open: OPEN_AT_FIRST });
   const steady = useSteady({ items: timelineOf(live.people, live.now, choices), live }, choices);
   const { items } = steady.value;
@@ -75,7 +77,10 @@ export function Timeline({ live, above, below }: TimelineProps): ReactElement {
   return (
     <HasOpenedContext value={hasOpened}>
       <View
-        style={styles.fill}
+        style={[styles.list, heights.content > heights.list + 1 && styles.overflowing]}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setHeights((was) => ({ ...was, list: layout.height }))
+        }
         onTouchStart={steady.onTouchStart}
         onTouchEnd={steady.onTouchEnd}
         onTouchCancel={steady.onTouchEnd}
@@ -84,6 +89,7 @@ export function Timeline({ live, above, below }: TimelineProps): ReactElement {
           data={items}
           renderItem={draw}
           onScroll={steady.onScroll}
+          onContentSizeChange={(_, content) => setHeights((was) => ({ ...was, content }))}
           initialNumToRender={14}
           windowSize={5}
           keyboardShouldPersistTaps="handled"
@@ -139,10 +145,11 @@ function Find({
   );
 }
 
-const styles = StyleSheet.create({
-  fill: { flex: 1 },
+const useStyles = themedStyles((colors) => ({
+  list: { flex: 1, borderBottomWidth: 1, borderColor: 'transparent' },
+  overflowing: { borderColor: colors.hairline },
   content: { flexGrow: 1 },
   above: { gap: space.md, paddingTop: 2, paddingBottom: space.md },
-  below: { flexGrow: 1, justifyContent: 'flex-end', gap: space.sm, paddingTop: space.lg },
+  below: { flexGrow: 1, justifyContent: 'flex-end', gap: space.sm, paddingVertical: space.sm },
   nobody: { paddingVertical: space.xl },
-});
+}));

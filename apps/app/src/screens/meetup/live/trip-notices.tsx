@@ -1,21 +1,15 @@
 import { type Hindrance, leaveByModel } from '@meetup-eta/client/meetup-models';
 import type { Meetup, MeetupId } from '@meetup-eta/core';
-import { words } from '@meetup-eta/wording';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Clock from 'lucide-react-native/icons/clock';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Sun from 'lucide-react-native/icons/sun';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useClient } from '../../../client-context';
-import { canKeepAwake, keepAwake, sharesWhileLocked } from '../../../platform/keep-awake';
 import { Banner } from '../../../ui/banner';
-import { ListCard } from '../../../ui/card';
 import type { Glyph } from '../../../ui/icon';
-import { Toggle } from '../../../ui/toggle';
 import type { Tone } from '../../../ui/tone';
-import { IconLine } from '../icon-line';
 import { useRemedies } from '../use-remedies';
 
 const LOOKS: Partial<Record<Hindrance['remedy'], { icon: Glyph; tone: Tone }>> = {
@@ -46,19 +40,5 @@ export function LeaveByBanner({ meetup }: { meetup: Meetup }): ReactElement | nu
       title={`${leaveBy.label} ${leaveBy.time}`}
       message={leaveBy.sum}
     />
-  );
-}
-
-/** For as long as a browser's fixes matter. The screen is let go when they no longer do. */
-export function KeepScreenOn(): ReactElement | null {
-  const [isOn, setOn] = useState(false);
-  useEffect(() => (isOn ? keepAwake() : undefined), [isOn]);
-  const { keepAwake: title, stopsWhenLocked } = words.trip;
-  if (sharesWhileLocked) return null;
-  if (!canKeepAwake) return <IconLine icon={Sun} text={stopsWhenLocked} />;
-  return (
-    <ListCard>
-      <Toggle title={title} subtitle={stopsWhenLocked} value={isOn} onChange={setOn} />
-    </ListCard>
   );
 }

@@ -10,6 +10,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MapIcon from 'lucide-react-native/icons/map';
 import Navigation from 'lucide-react-native/icons/navigation';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share from 'lucide-react-native/icons/share';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
@@ -31,7 +32,7 @@ export function Menu({ view }: { view: View }): ReactElement {
   const { isHost, canAddToCalendar, endLabel } = menuModel(client, view);
   const add = useAddToCalendar(meetup);
   const ask = (topic: Topic) => (): void => open({ kind: 'question', topic });
-  const goTo = (screen: 'Edit' | 'WhatsShared') => (): void => {
+  const goTo = (screen: 'Edit' | 'Share' | 'WhatsShared') => (): void => {
     open(null);
     navigation.navigate(screen, { meetupId: meetup.id });
   };
@@ -40,6 +41,7 @@ export function Menu({ view }: { view: View }): ReactElement {
       {client.isOffline && <Banner tone="warning" icon={WifiOff} message={menu.needsConnection} />}
       <FailureBanner failure={add.failure} />
       <ListCard>
+        <ListRow icon={Share} title={menu.invitation} value={meetup.code} onPress={goTo('Share')} />
         <ListRow
           icon={Navigation}
           title={words.meetup.directions}
