@@ -2,7 +2,7 @@ import type { Command } from 'commander';
 import { startServer } from '../server';
 
 const SETTINGS = `
-Settings come from the environment. These are the main ones; docs/server.md has them all.
+Settings come from the environment. These are the main ones.
   PORT          8787
   HOST          127.0.0.1; 0.0.0.0 lets other machines in
   DATA_DIR      ./data, for the database and regions

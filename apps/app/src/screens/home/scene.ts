@@ -1,4 +1,4 @@
-// The Home illustration's geometry. The link preview's picture is drawn from it too.
+// The Home illustration's geometry.
 export const CANVAS = 320;
 export const CENTRE = CANVAS / 2;
 export const RINGS = [98, 146];
