@@ -7,11 +7,12 @@ test('8. 19:00 less 25 minutes and the buffer is 18:30, and a reminder fires the
   const { world, openApp } = await startApps({ now: '2027-01-08T12:00:00Z' });
   const mara = await world.addPerson('Mara');
   const sam = await world.addPerson('Sam', { at: minutesAway(25) });
-  const { id } = await gather(world, [mara, sam], { startsAt: Date.parse('2027-01-08T19:00:00Z') });
+  const startsAt = Date.parse('2027-01-08T19:00:00Z');
+  const { id } = await gather(world, [mara, sam], { startsAt, timeZone: 'UTC' });
   const b = openApp(sam, meetupLink(id));
   const reminders = () => sam.device.notifier.shown.filter(({ body }) => body.includes('18:30'));
 
-  expect(await b.findByText('18:30')).toBeVisible();
+  expect(await b.findByRole('heading', { name: 'Leave by 18:30' })).toBeVisible();
   expect(b.getByText(/25 min drive.*5 min buffer/)).toBeVisible();
 
   await world.advanceTo('2027-01-08T18:29:59Z');
