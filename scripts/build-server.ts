@@ -1,7 +1,8 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
+import { noticesFor } from './build-server/notices';
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const SOURCE = join(ROOT, 'apps/server/src');
@@ -11,7 +12,7 @@ export async function buildServer(outDir: string = join(ROOT, 'dist/server')): P
   const children = readdirSync(SOURCE, { recursive: true, encoding: 'utf8' }).filter((file) =>
     file.endsWith('.child.ts'),
   );
-  await build({
+  const { metafile } = await build({
     entryPoints: ['cli/main.ts', ...children].map((file) => ({
       in: join(SOURCE, file),
       out: basename(file, '.ts'),
@@ -27,7 +28,9 @@ export async function buildServer(outDir: string = join(ROOT, 'dist/server')): P
       js: "import { createRequire as requireFrom } from 'node:module';\nconst require = requireFrom(import.meta.url);",
     },
     logLevel: 'warning',
+    metafile: true,
   });
+  writeFileSync(join(outDir, 'licences.md'), noticesFor(Object.keys(metafile.inputs)));
 }
 
 if (process.argv[1] === fileURLToPath(import.meta.url)) await buildServer();
