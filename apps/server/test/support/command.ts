@@ -21,9 +21,13 @@ export function builtCommand() {
     await buildServer(folder);
     return () => rmSync(folder, { recursive: true });
   });
+  return commandAt(() => join(folder, 'main.js'));
+}
 
+/** Ways to run the `meetup-eta` that `locate` finds once a test is under way. */
+export function commandAt(locate) {
   function launch(env, args) {
-    const child = spawn(process.execPath, [join(folder, 'main.js'), ...args], { env });
+    const child = spawn(process.execPath, [locate(), ...args], { env });
     const output = { stdout: '', stderr: '' };
     for (const stream of ['stdout', 'stderr']) {
       child[stream].on('data', (text) => (output[stream] += text));
