@@ -19,6 +19,7 @@ export async function openPostgres(url: string): Promise<Storage> {
     connectionString: url,
     application_name: 'meetup-eta',
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10 * SECOND,
     connectionTimeoutMillis: 5 * SECOND,
     lock_timeout: 5 * SECOND,
     // A server that freezes must not keep its meetups locked.
@@ -31,33 +32,27 @@ export async function openPostgres(url: string): Promise<Storage> {
   const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
   let channel: EventChannel | undefined;
 
+  const transaction: Storage['transaction'] = (work) =>
+    db.transaction().execute(async (trx) => {
+      const events: Event[] = [];
+      const result = await work({ db: trx, events, ...locksOf(trx) });
+      await notify(trx, events);
+      return result;
+    });
+
   return {
     dialect: 'postgres',
     db,
-    transaction: (work) =>
-      db.transaction().execute(async (trx) => {
-        const events: Event[] = [];
-        const result = await work({ db: trx, events, ...locksOf(trx) });
-        await notify(trx, events);
-        return result;
-      }),
+    transaction,
     async listen(listener) {
       channel = new EventChannel(config, listener);
       await channel.open();
     },
     counters: (name, seconds) =>
-      new Promise((resolve, reject) => {
-        const counters: RateLimiterPostgres = new RateLimiterPostgres(
-          {
-            storeClient: pool,
-            storeType: 'pool',
-            tableName: 'rate_limits',
-            keyPrefix: name,
-            duration: seconds,
-            points: 1,
-          },
-          (error) => (error ? reject(error) : resolve(counters)),
-        );
+      transaction(async (tx) => {
+        // Of two servers that create the counters' table at once, one would fail.
+        await tx.lockName('migrations');
+        return openCounters(pool, name, seconds);
       }),
     // PostgreSQL reuses the space of deleted rows in its own time.
     noteErasure() {},
@@ -90,6 +85,16 @@ async function connect(config: pg.PoolConfig): Promise<pg.Pool> {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new SetupError(`Cannot reach PostgreSQL (${message || code}). Check DATABASE_URL.`);
   }
+}
+
+function openCounters(pool: pg.Pool, name: string, seconds: number): Promise<RateLimiterPostgres> {
+  return new Promise((resolve, reject) => {
+    const store = { storeClient: pool, storeType: 'pool', tableName: 'rate_limits' };
+    const counters: RateLimiterPostgres = new RateLimiterPostgres(
+      { ...store, keyPrefix: name, duration: seconds, points: 1 },
+      (error) => (error ? reject(error) : resolve(counters)),
+    );
+  });
 }
 
 function locksOf(trx: Database): Pick<Transaction, 'lock' | 'lockName'> {

@@ -3,6 +3,8 @@ import { expect, onTestFinished, test } from 'vitest';
 import { installTown, NOODLE_BAR } from '../../../../demo/town';
 import { startPostgres } from '../../../../scripts/with-postgres/cluster';
 import { TestClock } from '../../../../tests/support/test-clock';
+import { HEAD_START } from '../../src/push/queue';
+import { pushEnvironment, startStandIns } from '../push/stand-ins';
 import { builtCommand } from '../support/command';
 import { newInstallation, queryPostgres, temporaryFolder } from '../support/installation';
 import { ok, outcomeOf, Person } from '../support/person';
@@ -11,13 +13,19 @@ import { TestServer } from '../support/server';
 const { serve } = builtCommand();
 
 /** Two servers that start together, and share a database and nothing else. */
-async function startPair(settings) {
+async function startPair(settings, { clock = new TestClock(), ...options } = {}) {
   const env = { ...(await newInstallation()), ...settings };
-  const clock = new TestClock();
-  const start = () => TestServer.start({ ...env, DATA_DIR: temporaryFolder() }, { clock });
+  const start = () =>
+    TestServer.start({ ...env, DATA_DIR: temporaryFolder() }, { clock, ...options });
   const [one, two] = await Promise.all([start(), start()]);
   return { one, two, host: await one.addPerson('Mara'), guest: await two.addPerson('Tom') };
 }
+
+test('servers that start together on an empty database all come up', async () => {
+  const env = await newInstallation();
+  const servers = await Promise.all(Array.from({ length: 6 }, () => TestServer.start(env)));
+  for (const server of servers) expect((await server.call('GET', '/ready')).status).toBe(200);
+});
 
 test('members on different servers see each other, and a removal reaches across', async () => {
   const { one, two, host, guest } = await startPair();
@@ -54,6 +62,22 @@ test('each transition happens once when both run the minute job', async () => {
   ]);
   expect((await host.me()).meetups).toHaveLength(40);
   expect(one.log + two.log).not.toContain('"level":"error"');
+});
+
+test('each push is sent once when both work through the queue', async () => {
+  const clock = new TestClock();
+  const { apns, network } = await startStandIns(clock);
+  const { one, two, host } = await startPair(pushEnvironment(), { clock, pushNetwork: network });
+  const meetup = await host.plan();
+  // More than one server claims at a time.
+  const guests = await two.addMembers(meetup, 60);
+  for (const [index, guest] of guests.entries()) {
+    ok(await guest.call('PUT', '/me/push-targets', { kind: 'apns', token: `a${index}f` }));
+  }
+  ok(await host.edit(meetup, { note: 'Side door' }));
+  for (const wait of [HEAD_START, HOUR]) await Promise.all([one.pass(wait), two.pass(0)]);
+  expect(apns.pushes).toHaveLength(60);
+  expect(new Set(apns.pushes.map(({ device }) => device)).size).toBe(60);
 });
 
 test('a field that one server builds can be had from another that has no roads', async () => {
