@@ -1,5 +1,6 @@
+import { isIP } from 'node:net';
+import { homedir } from 'node:os';
 import { resolve } from 'node:path';
-import ipaddr from 'ipaddr.js';
 import * as z from 'zod';
 import { SetupError } from './setup-error';
 
@@ -11,7 +12,8 @@ function wholeNumber(min: number, max: number): z.ZodType<number> {
 }
 
 const limit = wholeNumber(1, 1_000_000_000);
-const folder = z.string().transform((path) => resolve(path));
+/** Only a shell expands `~`: a service's settings file does not. */
+const folder = z.string().transform((path) => resolve(path.replace(/^~(?=\/|$)/, homedir)));
 const commaList = z.string().transform((text) => text.split(/[\s,]+/).filter(Boolean));
 const webAddress = z.url({
   protocol: /^https?$/,
@@ -26,18 +28,29 @@ const origin = webAddress
   .refine((url) => new URL(url).pathname === '/', 'must have no path, as in https://example.org')
   .transform((url) => new URL(url).origin);
 
-const NAMED_NETWORKS = ['loopback', 'linklocal', 'uniquelocal'];
+const host = z
+  .string()
+  .refine(
+    (text) => isIP(text) > 0 || /^[\w.-]+$/.test(text),
+    'must be an address alone, such as 0.0.0.0. The port goes in PORT, and the link in PUBLIC_URL',
+  );
+
+const network = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
 const isNetwork = (text: string): boolean =>
-  NAMED_NETWORKS.includes(text) ||
-  ipaddr.isValid(text) ||
-  (ipaddr.isValidCIDR(text) && !text.endsWith('/0'));
+  network.safeParse(text).success && !text.endsWith('/0');
 
 /** `true` means one proxy. Trusting every hop would let callers name their own address. */
 const proxies = z
   .string()
   .toLowerCase()
-  .transform((text) => ({ true: '1', false: '0' })[text] ?? text)
-  .transform((text) => (/^\d+$/.test(text) ? Number(text) : commaList.parse(text)))
+  .transform((text) => text.replace(/^true$/, '1').replace(/^false$/, '0'))
+  .transform((text) => (/^\d$/.test(text) ? Number(text) : commaList.parse(text)))
   .refine(
     (trusted) => typeof trusted === 'number' || trusted.every(isNetwork),
     'must be the number of proxies in front of the server, or a list of their addresses',
@@ -45,7 +58,7 @@ const proxies = z
 
 const schema = z.object({
   PORT: wholeNumber(0, 65535).default(8787),
-  HOST: z.string().default('127.0.0.1'),
+  HOST: host.default('127.0.0.1'),
   DATA_DIR: folder.prefault('data'),
   PUBLIC_URL: origin.optional(),
   DATABASE_URL: z
@@ -59,7 +72,10 @@ const schema = z.object({
     .toLowerCase()
     .pipe(z.enum(['info', 'warn', 'error', 'silent'], 'must be info, warn, error or silent'))
     .default('info'),
-  METRICS_TOKEN: z.string().min(16, 'must be at least 16 characters long').optional(),
+  METRICS_TOKEN: z
+    .string()
+    .regex(/^[!-~]{16,}$/, 'must be at least 16 ASCII characters, with no spaces')
+    .optional(),
   PHOTON_URL: webAddressOrOff.default('https://photon.komoot.io'),
   MAP_STYLE_URL: webAddressOrOff.default('https://tiles.openfreemap.org/styles/liberty'),
   VALHALLA_URL: webAddress.optional(),
@@ -95,11 +111,15 @@ export function readSettings(env: Environment): Settings {
   return settings;
 }
 
-/** A blank value counts as unset, since that is what a Compose file passes for a missing one. */
 export function readEnvironment<T>(settings: z.ZodType<T>, env: Environment): T {
-  const values = Object.entries(env).map(([name, value]) => [name, value?.trim()]);
+  const values = Object.entries(env).map(([name, value]) => [name, unquoted(value)]);
   const result = settings.safeParse(Object.fromEntries(values.filter(([, value]) => value)));
   if (result.success) return result.data;
   const problems = result.error.issues.map(({ path, message }) => `${path.join()} ${message}.`);
   throw new SetupError([...new Set(problems)].join(' ').trim());
+}
+
+/** `docker run --env-file` keeps quotes. A blank, as Compose passes for a missing value, is unset. */
+function unquoted(value = ''): string {
+  return value.trim().replace(/^(["'])(.*)\1$/, '$2');
 }

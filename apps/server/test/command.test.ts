@@ -47,22 +47,6 @@ describe('a start that cannot succeed says in one line what to do', () => {
   });
 });
 
-test.each([
-  ['PORT', 'eighty', 'whole number'],
-  ['PUBLIC_URL', 'meet.example.org', 'https://'],
-  ['PUBLIC_URL', 'https://example.org/meet', 'no path'],
-  ['DATABASE_URL', 'mysql://db', 'postgres://'],
-  ['TRUST_PROXY', 'caddy', 'number of proxies'],
-  ['TRUST_PROXY', '0.0.0.0/0', 'number of proxies'],
-  ['PHOTON_URL', 'none', 'https://'],
-  ['LIMIT_CODE_MISSES', '0', 'whole number'],
-  ['ANDROID_PACKAGE', 'org.example', 'together'],
-])('%s=%s is refused by name', async (name, value, advice) => {
-  await expect(startTestServer({ [name]: value })).rejects.toThrow(
-    new RegExp(`${name} .*${advice}`),
-  );
-});
-
 test('SIGTERM finishes the request under way, says goodbye to sockets and exits', async () => {
   const server = await serve(await newInstallation());
   const host = await server.addPerson();

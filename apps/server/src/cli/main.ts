@@ -7,10 +7,16 @@ import { addPlacesCommand } from './places-command';
 import { addRegionCommands } from './region-commands';
 import { addServeCommand } from './serve-command';
 
+const SHARED_SETTINGS = `
+Every command finds the server's data through the environment.
+  DATA_DIR      the folder of the database and regions (default: ./data)
+  DATABASE_URL  postgres://..., to use PostgreSQL in place of SQLite`;
+
 const program = new Command('meetup-eta')
   .description('The server for Group Meetup Eta: arrival times, never positions.')
   .version(version)
-  .showHelpAfterError('Add --help to see the usage.');
+  .showHelpAfterError('Add --help to see the usage.')
+  .addHelpText('afterAll', SHARED_SETTINGS);
 
 addServeCommand(program);
 addRegionCommands(program);

@@ -2,12 +2,10 @@ import type { Command } from 'commander';
 import { startServer } from '../server';
 
 const SETTINGS = `
-Settings come from the environment. These are the main ones.
-  PORT          8787
-  HOST          127.0.0.1; 0.0.0.0 lets other machines in
-  DATA_DIR      ./data, for the database and regions
+Settings come from the environment. docs/server.md lists them all.
+  PORT          default: 8787
+  HOST          default: 127.0.0.1; 0.0.0.0 lets other machines in
   PUBLIC_URL    the address in invitations, such as https://meet.example.org
-  DATABASE_URL  postgres://..., in place of SQLite
   TRUST_PROXY   how many proxies stand in front, or their addresses`;
 
 export function addServeCommand(program: Command): void {

@@ -83,6 +83,11 @@ async function connect(config: pg.PoolConfig): Promise<pg.Pool> {
   } catch (error) {
     await pool.end();
     const { message, code } = error as NodeJS.ErrnoException;
+    if (code === 'ERR_INVALID_URL') {
+      throw new SetupError(
+        'DATABASE_URL is not a valid address. In a password, write # as %23, / as %2F and ? as %3F.',
+      );
+    }
     throw new SetupError(`Cannot reach PostgreSQL (${message || code}). Check DATABASE_URL.`);
   }
 }
