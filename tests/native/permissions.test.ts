@@ -54,10 +54,12 @@ describe('iOS', () => {
   const INFO = read('ios/MeetupEta/Info.plist');
   const promptsIn = (text) => Object.keys(plist.parse(text)).filter((key) => /Usage/.test(key));
 
-  test('can ask for location while in use and the local network, and nothing else', () => {
+  test('explains location while in use, the local network and motion, and nothing else', () => {
     expect(promptsIn(INFO)).toEqual([
       'NSLocalNetworkUsageDescription',
       'NSLocationWhenInUseUsageDescription',
+      // Never shown: the App Store refuses expo-location's Core Motion calls without it.
+      'NSMotionUsageDescription',
     ]);
     expect(INFO).not.toMatch(/always/i);
     expect(plist.parse(INFO).UIBackgroundModes).toEqual(['location']);
