@@ -1,27 +1,9 @@
 import { HOUR, MINUTE } from '@meetup-eta/core';
 import { notifier } from '../../apps/app/src/platform/notifier';
 import { alertPush } from '../../apps/server/src/push/services/apns-payloads';
-import { gather, rowOf } from '../support/gather';
-import { minutesAway } from '../support/places';
-import { startWorldApart } from '../support/start-world-apart';
-import { addPhone } from './add-phone';
+import { rowOf } from '../support/gather';
 import { gps, lockScreen, notifications, system } from './phone';
-
-const STARTS_AT = Date.parse('2027-01-08T19:00:00Z');
-
-/** Sam saves Mara's plan for 19:00, from 25 minutes away. */
-async function savedPlan() {
-  const world = await startWorldApart({ now: '2027-01-08T12:00:00Z' });
-  gps.permission.set('granted');
-  notifications.permission.set('granted');
-  const mara = await world.addPerson('Mara');
-  const sam = await addPhone(world, 'Sam');
-  const { id } = await gather(world, [mara, sam], { startsAt: STARTS_AT });
-  await gps.moveTo(minutesAway(25));
-  await sam.client.leaveBy.refresh(id);
-  await world.settle();
-  return { world, mara, sam, id };
-}
+import { STARTS_AT, savedPlan } from './saved-plan';
 
 const scheduledTimes = () =>
   [...notifications.scheduled.values()]

@@ -103,10 +103,12 @@ export interface Notifier extends NeedsPermission {
 
 /** The Lock Screen and Dynamic Island, an ongoing notification, or a browser tab's title. */
 export interface LiveView {
-  /** Meetups that have a view already, from an earlier launch or from a push. */
+  /** Meetups that have a view already, or a scheduled one, from an earlier launch or a push. */
   showing(): Promise<string[]>;
   /** False if the system declined, as it does in the background. The client tries again later. */
   start(model: LiveViewModel): Promise<boolean>;
   update(model: LiveViewModel): Promise<void>;
   end(meetupId: string): Promise<void>;
+  /** Replaces the meetup's view with one that the system starts at `at`, by the device's clock. */
+  schedule?(model: LiveViewModel, at: Instant): Promise<void>;
 }

@@ -59,6 +59,8 @@ export function describeLiveView(facts: LiveViewFacts): LiveViewModel {
   const destination = view.meetup.destName;
   const shared = view.me.joinedLive ? describeGroup(facts) : describePlan(facts);
   const mine = describeMine(facts);
+  // A plan holds nobody's status, so it does not age before it starts.
+  const staleAt = Math.max(asOf + STALE_AFTER, view.me.joinedLive ? 0 : view.meetup.startsAt);
   const spoken = [
     destination,
     `${shared.headlineLabel} ${shared.headline}`,
@@ -71,7 +73,7 @@ export function describeLiveView(facts: LiveViewFacts): LiveViewModel {
     ...shared,
     ...mine,
     asOf: time.asOf(format('time', asOf, formats)),
-    staleAt: Math.floor((asOf + STALE_AFTER) / SECOND),
+    staleAt: Math.floor(staleAt / SECOND),
     spoken: spoken
       .map((part) => part.trim())
       .filter(Boolean)

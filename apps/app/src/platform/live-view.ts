@@ -6,4 +6,5 @@ export const liveView: LiveView = {
   start: (model) => LiveViewNative.start(JSON.stringify(model)),
   update: (model) => LiveViewNative.update(JSON.stringify(model)),
   end: (meetupId) => LiveViewNative.end(meetupId),
+  schedule: (model, at) => LiveViewNative.schedule(JSON.stringify(model), at),
 };

@@ -32,9 +32,6 @@ export async function liveViewErrand(
     return { message, afterwards: 'done' };
   }
 
-  const dueAt = now + LOOK_EVERY;
-  // A view that the phone has scheduled for go-live has yet to appear.
-  if (view?.meetup.state === 'scheduled' && !shown) return { afterwards: { dueAt, shown } };
   if (!isLive) {
     return { message: { kind: 'live_view', event: 'end', model }, afterwards: 'drop_target' };
   }
@@ -42,7 +39,7 @@ export async function liveViewErrand(
   const [oldCounts, oldLook] = shown?.split(' ') ?? [];
   const counts = digest(model.counts);
   const look = digest(essenceOf(view, me, model, now));
-  const afterwards = { dueAt, shown: `${counts} ${look}` };
+  const afterwards = { dueAt: now + LOOK_EVERY, shown: `${counts} ${look}` };
   // At first sight the phone has just drawn the view itself.
   if (!shown || look === oldLook) return { afterwards };
   const urgent = counts !== oldCounts;

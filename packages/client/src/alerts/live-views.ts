@@ -1,17 +1,26 @@
-import { MINUTE, type View } from '@meetup-eta/core';
+import { goesLiveAt, type Instant, MINUTE, type View } from '@meetup-eta/core';
 import { describeLiveView, type LiveViewModel } from '@meetup-eta/wording';
 import type { Parts } from '../parts';
 import { report } from '../runtime/report';
 
+/** iOS counts scheduled views toward an app's few, so the rest wait for a later opening. */
+const MOST_SCHEDULED = 2;
+
 type Needs = Pick<
   Parts,
-  'cache' | 'clock' | 'connection' | 'identity' | 'leaveBy' | 'outbox' | 'ports'
+  'cache' | 'clock' | 'connection' | 'identity' | 'leaveBy' | 'outbox' | 'ports' | 'preferences'
 >;
+
+interface Drawing {
+  model: LiveViewModel;
+  /** When a scheduled view appears, by the device's clock. */
+  at?: Instant;
+}
 
 /** Starts a live view when a meetup goes live, keeps it current, and ends it with the meetup. */
 export class LiveViews {
-  /** What each view last drew. Null for one found at launch, whose content is unknown. */
-  readonly #drawn = new Map<string, string | null>();
+  /** What each view was last given. Null for one found on opening, whose content is unknown. */
+  readonly #drawn = new Map<string, Drawing | null>();
   /** Those that the system would not start. They are tried again at the next opening. */
   readonly #declined = new Set<string>();
   #queue: Promise<void> = Promise.resolve();
@@ -22,6 +31,8 @@ export class LiveViews {
   adopt(): void {
     this.#enqueue(async () => {
       this.#declined.clear();
+      // One that was scheduled from the background may have been refused.
+      for (const [id, last] of this.#drawn) if (last?.at) this.#drawn.delete(id);
       for (const id of await this.parts.ports.liveView.showing()) this.#drawn.set(id, null);
       await this.#draw();
     });
@@ -37,46 +48,71 @@ export class LiveViews {
 
   async #draw(): Promise<void> {
     const { cache, ports } = this.parts;
-    const models = cache
-      .current()
-      .filter(({ meetup }) => meetup.state === 'live')
-      .flatMap((view) => this.#describe(view) ?? []);
+    const views = cache.current();
+    const drawings = [...this.#live(views), ...this.#toSchedule(views)];
     for (const id of [...this.#drawn.keys()]) {
-      if (models.some(({ meetupId }) => meetupId === id)) continue;
+      if (drawings.some(({ model }) => model.meetupId === id)) continue;
       this.#drawn.delete(id);
       await ports.liveView.end(id);
     }
-    for (const model of models) await this.#show(model);
+    for (const drawing of drawings) await this.#show(drawing);
   }
 
-  async #show(model: LiveViewModel): Promise<void> {
+  async #show(drawing: Drawing): Promise<void> {
     const { liveView } = this.parts.ports;
+    const { model, at } = drawing;
     const id = model.meetupId;
-    const content = JSON.stringify(model);
-    if (this.#declined.has(id) || this.#drawn.get(id) === content) return;
-    if (this.#drawn.has(id)) await liveView.update(model);
-    else if (!(await liveView.start(model))) {
+    const last = this.#drawn.get(id);
+    if (JSON.stringify(last) === JSON.stringify(drawing)) return;
+    if (at) await liveView.schedule?.(model, at);
+    else if (last && !last.at) await liveView.update(model);
+    else if (this.#declined.has(id) || !(await liveView.start(model))) {
       this.#declined.add(id);
       return;
     }
-    this.#drawn.set(id, content);
+    this.#drawn.set(id, drawing);
   }
 
-  #describe(stored: View): LiveViewModel | null {
-    const { clock, connection, identity, outbox, ports } = this.parts;
+  #live(views: View[]): Drawing[] {
+    const { clock, connection } = this.parts;
+    return views
+      .filter(({ meetup }) => meetup.state === 'live')
+      .flatMap((view) => {
+        const heardAt =
+          connection.lastHeardAt ??
+          Math.max(view.meetup.updatedAt, ...view.participants.map(({ updatedAt }) => updatedAt));
+        // To the minute, so that a heartbeat alone redraws nothing.
+        const model = this.#describe(view, heardAt - (heardAt % MINUTE), clock.now());
+        return model ? [{ model }] : [];
+      });
+  }
+
+  /** The soonest plans, unless a push will start their views: that one knows of later edits. */
+  #toSchedule(views: View[]): Drawing[] {
+    const { clock, ports, preferences } = this.parts;
+    if (!ports.liveView.schedule || preferences.current.hasLiveViewPush) return [];
+    return views
+      .filter(({ meetup }) => meetup.state === 'scheduled')
+      .sort((one, other) => one.meetup.startsAt - other.meetup.startsAt)
+      .slice(0, MOST_SCHEDULED)
+      .flatMap((view) => {
+        const liveAt = goesLiveAt(view.meetup);
+        const model = this.#describe(view, liveAt, liveAt);
+        // It may be days old when it appears, so it claims no time of day.
+        return model ? [{ model: { ...model, asOf: '' }, at: clock.toDeviceTime(liveAt) }] : [];
+      });
+  }
+
+  #describe(stored: View, asOf: Instant, now: Instant): LiveViewModel | null {
+    const { identity, outbox, ports } = this.parts;
     if (!identity.profileId) return null;
-    const view = outbox.withMyStatus(stored);
-    const leaveBy = this.parts.leaveBy.of(view.meetup.id);
-    const heardAt =
-      connection.lastHeardAt ??
-      Math.max(view.meetup.updatedAt, ...stored.participants.map(({ updatedAt }) => updatedAt));
+    const leaveBy = this.parts.leaveBy.of(stored.meetup.id);
     return describeLiveView({
-      view,
+      view: outbox.withMyStatus(stored),
       me: identity.profileId,
       leaveBy: leaveBy?.kind === 'known' ? leaveBy.at : null,
-      // To the minute, so that a heartbeat alone redraws nothing.
-      asOf: heardAt - (heardAt % MINUTE),
-      now: clock.now(),
+      asOf,
+      now,
       formats: ports.device.formats(),
     });
   }

@@ -40,6 +40,7 @@ export class PushTargets {
     errands.run(name, async () => {
       const { accepted } = await api.call('putPushTarget', { body: target, once: true });
       if (isForAlerts) preferences.update({ hasPush: accepted });
+      if (target.kind === 'live_view_start') preferences.update({ hasLiveViewPush: accepted });
     });
   }
 }

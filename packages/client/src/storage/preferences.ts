@@ -9,6 +9,7 @@ const DEFAULTS: PreferencesRecord = {
   hasSeenNotificationsExplained: false,
   clockOffset: 0,
   hasPush: false,
+  hasLiveViewPush: false,
   toRejoin: [],
 };
 

@@ -62,6 +62,8 @@ export const preferencesRecord = z.object({
   clockOffset: z.number().min(-1e13).max(1e13),
   /** Whether a push service delivers this device's notices. */
   hasPush: z.boolean(),
+  /** Whether a push starts its live views. */
+  hasLiveViewPush: z.boolean(),
   /** Meetups of an identity that the server no longer knew. */
   toRejoin: z.array(z.object({ name: z.string(), code: z.string() })),
 });
