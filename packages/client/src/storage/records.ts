@@ -9,7 +9,7 @@ export const TRAVEL_MODES = ['drive', 'cycle', 'walk', 'transit'] as const;
 export type TravelMode = (typeof TRAVEL_MODES)[number];
 
 const minutes = z.number().min(0).max(1e6);
-const destination = z.object({ lat: schema.instant, lon: z.number() });
+const destination = z.object({ lat: z.number(), lon: z.number() });
 
 /** What only this device knows about its owner's way to one meetup. It holds no position. */
 export const tripRecord = z.object({
