@@ -32,5 +32,6 @@ export interface Context extends Resources {
   readonly push: PushSender;
   readonly deliveries: BackgroundTask;
   readonly fields: BackgroundTask;
+  readonly sweeps: BackgroundTask;
   readonly minuteJob: BackgroundTask;
 }

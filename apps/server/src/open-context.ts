@@ -70,6 +70,9 @@ function assemble(resources: Resources): Context {
     push: withPushServices(inbox, deliveries),
     statuses: new StatusWriter((batch) => commitStatuses(context, batch), resources),
     fields: new BackgroundTask(resources, 'fields', () => buildFields(context)),
+    sweeps: new BackgroundTask(resources, 'sweeps', () =>
+      resources.storage.sweep(resources.stopping),
+    ),
     minuteJob: new BackgroundTask(resources, 'minute job', () => runMinuteJob(context)),
   };
   return context;
@@ -77,10 +80,10 @@ function assemble(resources: Resources): Context {
 
 /** Finishes or cuts short whatever is under way, and only then lets go of the database. */
 export async function closeContext(context: Context): Promise<void> {
-  const { minuteJob, deliveries, fields } = context;
+  const { minuteJob, deliveries, fields, sweeps } = context;
   context.pushServices.close();
   await context.regions.close();
-  await Promise.all([minuteJob, deliveries, fields].map((task) => task.finish()));
+  await Promise.all([minuteJob, deliveries, fields, sweeps].map((task) => task.finish()));
   await context.statuses.drain();
   await context.storage.close();
 }

@@ -17,7 +17,7 @@ export interface ServerOptions extends Omit<ContextOptions, 'clock'> {
 
 export interface RunningServer {
   url: string;
-  /** Resolves when all that is due has been done, pushes and fields included. */
+  /** Resolves when all that is due has been done, pushes, fields and sweeps included. */
   runMinuteJob(): Promise<void>;
   close(): Promise<void>;
 }
@@ -62,7 +62,7 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
     url: urlOf(http.address() as AddressInfo),
     async runMinuteJob() {
       await context.minuteJob.run();
-      await Promise.all([context.deliveries.run(), context.fields.run()]);
+      await Promise.all([context.deliveries.run(), context.fields.run(), context.sweeps.run()]);
     },
     close: () => (closing ??= close()),
   };

@@ -2,23 +2,12 @@ import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { DAY, MINUTE } from '@meetup-eta/core';
 import Sqlite from 'better-sqlite3';
-import fc from 'fast-check';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { databaseFile } from '../src/db/sqlite';
 import { temporaryFolder } from './support/installation';
 import { ok, outcomeOf, PLACE } from './support/person';
 import { startLiveMeetup } from './support/server';
-
-const ON_SQLITE = { DATABASE_URL: undefined };
-
-/** The server's own connection, on which a test can set SQLite's limit on the file's size. */
-async function startWithConnection() {
-  const pragma = vi.spyOn(Sqlite.prototype, 'pragma');
-  const scene = await startLiveMeetup(1, ON_SQLITE);
-  const [connection] = pragma.mock.contexts;
-  pragma.mockRestore();
-  return { ...scene, connection };
-}
+import { ON_SQLITE, startWithConnection } from './support/sqlite';
 
 test('commits are flushed to disk', async () => {
   const { connection } = await startWithConnection();
@@ -71,28 +60,4 @@ test('the data folder and its files are private to their owner', async () => {
   const modeOf = (name) => (statSync(join(DATA_DIR, name)).mode & 0o777).toString(8);
   expect(modeOf('.')).toBe('700');
   expect(readdirSync(DATA_DIR).map(modeOf)).toEqual(['600', '600', '600']);
-});
-
-test('the stray copies that SQLite leaves when it moves rows are gone after the next sweep', async () => {
-  const { server, host, connection } = await startWithConnection();
-  const insert = connection.prepare('insert into codes values (?, ?, null, 0)');
-  const resize = connection.prepare('update codes set "meetupId" = ? where code = ?');
-  const remove = connection.prepare('delete from codes where code = ?');
-  const random = fc.sample(fc.noBias(fc.nat()), { seed: 1, numRuns: 240_000 });
-  const below = (bound) => random.pop() % bound;
-  connection.transaction(() => {
-    const rows = [];
-    for (let step = 0; step < 60_000; step++) {
-      const [action, text] = [below(100), 'STRAY'.repeat(30 + below(60))];
-      if (action < 45 || rows.length === 0) rows.push(step) && insert.run(`${step}`, text);
-      else if (action < 60) resize.run(text, `${rows[below(rows.length)]}`);
-      else remove.run(`${rows.splice(below(rows.length), 1)}`);
-    }
-    for (const row of rows) resize.run('KEPT-'.repeat(60), `${row}`);
-  })();
-
-  ok(await host.call('DELETE', '/me'));
-  expect((await server.everythingStored()).includes('STRAY')).toBe(true);
-  await server.pass(MINUTE);
-  expect((await server.everythingStored()).includes('STRAY')).toBe(false);
 });

@@ -6,7 +6,8 @@ import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { SetupError } from '../setup-error';
 import type { Event, EventListener } from './events';
 import { refuseNewerFormat } from './migrate';
-import { scrubbing } from './sqlite-scrubbing';
+import { MAX_PAGES } from './sqlite-gaps';
+import { Scrubber } from './sqlite-scrubber';
 import type { Storage } from './storage';
 import type { Tables } from './tables';
 
@@ -22,6 +23,7 @@ export function databaseFile(dataDir: string): string {
 export function openSqlite(file: string): Storage {
   const connection = connect(file);
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: adapt(connection) }) });
+  const scrubber = new Scrubber(connection, db);
   let listener: EventListener | undefined;
   // A transaction holds the only write lock there is.
   const alreadyLocked = async (): Promise<void> => {};
@@ -42,10 +44,15 @@ export function openSqlite(file: string): Storage {
     },
     counters: async (name, seconds) =>
       new RateLimiterMemory({ keyPrefix: name, duration: seconds, points: 1 }),
-    ...scrubbing(db),
+    noteErasure: () => scrubber.noteErasure(),
+    scrub: () => scrubber.scrub(),
+    sweep: (stopping) => scrubber.sweep(stopping),
     isOutage,
     explain: (error) => (isOutage(error) ? explain(error as Error, file) : error),
-    close: () => db.destroy(),
+    async close() {
+      await db.destroy();
+      scrubber.close();
+    },
   };
 }
 
@@ -71,6 +78,11 @@ function connect(file: string): Sqlite.Database {
     connection.pragma('journal_mode = wal');
     connection.pragma('synchronous = full');
     connection.pragma('secure_delete = on');
+    // Wiping tells pages apart by their first byte, which takes both of these.
+    connection.pragma(`max_page_count = ${MAX_PAGES}`);
+    if (connection.pragma('auto_vacuum', { simple: true })) {
+      connection.exec('pragma auto_vacuum = none; vacuum');
+    }
     connection.pragma('foreign_keys = on');
     connection.pragma('temp_store = memory');
     connection.pragma(`busy_timeout = ${BUSY_TIMEOUT}`);

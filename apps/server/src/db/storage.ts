@@ -1,4 +1,3 @@
-import type { Instant } from '@meetup-eta/core';
 import type { RateLimiterAbstract } from 'rate-limiter-flexible';
 import type { Event, EventListener } from './events';
 import type { Database } from './tables';
@@ -27,10 +26,10 @@ export interface Storage {
   counters(name: string, seconds: number): Promise<RateLimiterAbstract>;
   /** Says that a meetup or an identity has been deleted, so that the next sweep is thorough. */
   noteErasure(): void;
-  /** Wipes what is left of deleted rows, as far as the database allows without a pause. */
+  /** Wipes what is left of deleted rows, but for a rare stray copy. */
   scrub(): Promise<void>;
-  /** Scrubs, and now and then pauses to wipe what scrubbing can miss. */
-  sweep(now: Instant): Promise<void>;
+  /** Scrubs, and after an erasure goes through the whole file for stray copies. */
+  sweep(stopping: AbortSignal): Promise<void>;
   /** Whether an error means that the database is away, full or busy, and may come back. */
   isOutage(error: unknown): boolean;
   /** Turns a failure at start into a `SetupError`, where the operator can put it right. */
