@@ -1,13 +1,23 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import kotlin from '@ast-grep/lang-kotlin';
+import ruby from '@ast-grep/lang-ruby';
 import swift from '@ast-grep/lang-swift';
 import { parse, registerDynamicLanguage } from '@ast-grep/napi';
 import { DOMParser } from '@xmldom/xmldom';
 import { expect } from 'vitest';
-import { APP } from '../../scripts/phones/autolinking';
+import { APP, folderOf } from '../../scripts/phones/autolinking';
 
-registerDynamicLanguage({ kotlin, swift });
+const groovy = {
+  libraryPath: join(
+    folderOf('tree-sitter-groovy'),
+    `prebuilds/${process.platform}-${process.arch}/tree-sitter-groovy.node`,
+  ),
+  extensions: ['gradle'],
+};
+registerDynamicLanguage({ groovy, kotlin, ruby, swift });
+
+const LANGUAGES = { gradle: 'groovy', kt: 'kotlin', swift: 'swift' };
 
 /** What Xcode, CocoaPods and Gradle leave behind on a machine that has built the app. */
 const BUILD_OUTPUT = ['build', 'Pods', '.gradle', '.cxx'];
@@ -27,7 +37,7 @@ export function nativeFiles(pattern, folders = ['ios', 'android', 'modules']) {
 }
 
 export function syntaxTree(path, source = read(path)) {
-  return parse(path.endsWith('.kt') ? 'kotlin' : 'swift', source).root();
+  return parse(LANGUAGES[path.split('.').at(-1)] ?? 'ruby', source).root();
 }
 
 export function parseXml(text) {

@@ -8,14 +8,14 @@ function faultsIn(node) {
   return node.children().flatMap(faultsIn);
 }
 
-describe.each(nativeFiles(/\.(swift|kt)$/))('%s', (path) => {
+describe.each(nativeFiles(/\.(swift|kt|gradle|podspec)$|Podfile$/))('%s', (path) => {
   test('parses', () => {
     expect(faultsIn(syntaxTree(path))).toEqual([]);
   });
 
   test.each([
-    ['a missing brace', /}\s*$/, ''],
-    ['a stray parenthesis', /{\n/, '{ )\n'],
+    ['a block left open', /(}|\bend)(?![\s\S]*(}|\bend\b))/, ''],
+    ['a stray parenthesis', /({|\|)\n/, '$1 )\n'],
   ])('would not with %s', (_, original, fault) => {
     expect(faultsIn(syntaxTree(path, plant(read(path), original, fault)))).not.toEqual([]);
   });

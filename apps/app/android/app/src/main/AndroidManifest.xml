@@ -42,7 +42,8 @@
     android:icon="@mipmap/ic_launcher"
     android:label="@string/app_name"
     android:supportsRtl="true"
-    android:theme="@style/AppTheme">
+    android:theme="@style/AppTheme"
+    tools:replace="android:allowBackup">
 
     <meta-data android:name="expo.modules.notifications.default_notification_icon" android:resource="@drawable/notification_icon" />
     <meta-data android:name="expo.modules.notifications.default_notification_color" android:resource="@color/accent" />
