@@ -98,7 +98,7 @@ describe('backup and restore', () => {
     expect(await new Person(restored, host).view(meetup)).toEqual(await host.view(meetup));
   });
 
-  test('a restore waits for the server to stop, and keeps the database that it replaces', async () => {
+  test('a restore waits for the server to stop, and keeps what it replaces outside DATA_DIR', async () => {
     const { server, host } = await startLiveMeetup(0, { DATABASE_URL: undefined });
     const file = join(temporaryFolder(), 'backup.db');
     await run(server.env, 'backup', file);
@@ -112,6 +112,19 @@ describe('backup and restore', () => {
     expect(readFileSync(/\S+replaced-\d+/.exec(stdout)[0], 'latin1')).toContain(
       'Made after the backup',
     );
+    expect(await server.everythingStored()).not.toContain('Made after the backup');
+  });
+
+  test('a damaged database is replaced, and a backup says what it lacks and where not to lie', async () => {
+    const { server, host } = await startLiveMeetup(0, { DATABASE_URL: undefined });
+    const file = join(server.env.DATA_DIR, 'backup.db');
+    expect((await run(server.env, 'backup', file)).stdout).toMatch(/Regions.*out of DATA_DIR/s);
+    await server.close();
+    writeFileSync(databaseFile(server.env.DATA_DIR), 'Not a database. '.repeat(100));
+
+    expect(await run(server.env, 'restore', file)).toMatchObject({ code: 0, stderr: '' });
+    await server.open();
+    expect((await host.me()).meetups).toHaveLength(1);
   });
 
   test('wrong files are refused and left as they were', async () => {

@@ -1,5 +1,5 @@
 import type { Command } from 'commander';
-import { backUp, moveToPostgres, requireDatabase, restore } from '../db/backup';
+import { backUp, isInDataDir, moveToPostgres, requireDatabase, restore } from '../db/backup';
 import { openStorage, using } from '../db/open';
 import { rotateSigningKey } from '../identities/keys';
 import { readSettings } from '../settings';
@@ -7,11 +7,18 @@ import { readSettings } from '../settings';
 export function addDataCommands(program: Command): void {
   program
     .command('backup')
-    .description('Write a consistent copy of the database. The server can keep running.')
+    .description(
+      'Write a consistent copy of the database, without regions. The server can keep running.',
+    )
     .argument('<file>', 'where to write it; an earlier backup there is replaced')
     .action(async (file: string) => {
-      await backUp(readSettings(process.env), file);
+      const settings = readSettings(process.env);
+      await backUp(settings, file);
       console.log(`Backed up to ${file}. It holds keys and people's plans: keep it private.`);
+      console.log('Regions are not in it. On a new machine, add them again with "region add".');
+      if (isInDataDir(settings, file)) {
+        console.log('Move it out of DATA_DIR: what people delete is not erased from a backup.');
+      }
     });
 
   program

@@ -1,18 +1,23 @@
 import { existsSync, mkdirSync, realpathSync, statSync } from 'node:fs';
+import { sep } from 'node:path';
 import type { Settings } from '../settings';
 import { SetupError } from '../setup-error';
 import { copyRows } from './copy';
 import { migrated, openStorage, using } from './open';
 import { databaseFile, openSqlite } from './sqlite';
 import {
+  copyDatabase,
   isSoundDatabase,
-  moveDatabase,
   publishDraft,
   requireClosed,
   snapshot,
   withDraft,
 } from './sqlite-files';
 import type { Storage } from './storage';
+
+export function isInDataDir({ DATA_DIR }: Settings, file: string): boolean {
+  return existsSync(DATA_DIR) && realpathSync(file).startsWith(realpathSync(DATA_DIR) + sep);
+}
 
 export function requireDatabase({ DATA_DIR }: Settings): string {
   const file = databaseFile(DATA_DIR);
@@ -47,7 +52,10 @@ function copyFromPostgres(settings: Settings, file: string): Promise<void> {
   );
 }
 
-/** Gives back where the database that it replaced has been kept, if there was one. */
+/**
+ * Gives back where the database that it replaced has been kept, if there was one. That is beside
+ * the backup, since nothing would ever be erased from a copy in DATA_DIR.
+ */
 export async function restore(settings: Settings, backup: string): Promise<string | null> {
   if (!existsSync(backup)) throw new SetupError(`There is no file ${backup}.`);
   if (!isSoundDatabase(backup)) {
@@ -65,8 +73,8 @@ export async function restore(settings: Settings, backup: string): Promise<strin
     if (settings.DATABASE_URL) return null;
 
     requireClosed(file);
-    const kept = existsSync(file) ? `${file}.replaced-${Date.now()}` : null;
-    if (kept) moveDatabase(file, kept);
+    const kept = existsSync(file) ? `${backup}.replaced-${Date.now()}` : null;
+    if (kept) await copyDatabase(file, kept);
     publishDraft(draft, file);
     return kept;
   });

@@ -1,4 +1,12 @@
-import { closeSync, existsSync, fsyncSync, openSync, renameSync, rmSync } from 'node:fs';
+import {
+  closeSync,
+  copyFileSync,
+  existsSync,
+  fsyncSync,
+  openSync,
+  renameSync,
+  rmSync,
+} from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { SetupError } from '../setup-error';
 import { formatOf } from './sqlite';
@@ -44,7 +52,7 @@ export function requireClosed(file: string): void {
 
 const SUFFIXES = ['', '-wal', '-shm'];
 
-export function moveDatabase(from: string, to: string): void {
+function moveDatabase(from: string, to: string): void {
   for (const suffix of SUFFIXES) {
     if (existsSync(from + suffix)) renameSync(from + suffix, to + suffix);
     else rmSync(to + suffix, { force: true });
@@ -63,11 +71,22 @@ export async function withDraft<T>(file: string, use: (draft: string) => Promise
   try {
     return await use(draft);
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'SQLITE_FULL') throw error;
+    const { code } = error as NodeJS.ErrnoException;
+    if (code !== 'SQLITE_FULL' && code !== 'ENOSPC') throw error;
     throw new SetupError(`There is no room for ${file}. Free some disk space and try again.`);
   } finally {
     for (const suffix of SUFFIXES) rmSync(draft + suffix, { force: true });
   }
+}
+
+/** Byte for byte, so that a damaged database can be kept too. */
+export function copyDatabase(from: string, to: string): Promise<void> {
+  return withDraft(to, async (draft) => {
+    for (const suffix of SUFFIXES) {
+      if (existsSync(from + suffix)) copyFileSync(from + suffix, draft + suffix);
+    }
+    publishDraft(draft, to);
+  });
 }
 
 /** Puts a finished draft in place, as one file that is all on disk. */
