@@ -16,7 +16,7 @@ function pushedAlert(notice) {
   const { headers, payload } = alertPush(notice, 'org.example');
   return {
     identifier: headers['apns-collapse-id'],
-    content: { ...payload.aps.alert, data: payload.body },
+    content: { ...payload.aps.alert, data: payload.body, categoryIdentifier: payload.aps.category },
     trigger: { type: 'push' },
   };
 }
@@ -63,6 +63,19 @@ test('"I\'m leaving" with the app closed opens the meetup, joins and sets off, o
   sam.client.onOpenRequest((meetupId) => opened.push(meetupId))();
   expect(opened).toEqual([id]);
   expect(notifications.rings).toBe(2);
+});
+
+test('"I\'m leaving" on a pushed go-live sets off, though the host started early unheard', async () => {
+  const { world, mara, sam, id } = await savedPlan();
+  await sam.client.close();
+  await mara.client.meetups.startNow(id);
+  await mara.client.meetups.joinLive(id);
+  const notice = { id: crypto.randomUUID(), meetupId: id, kind: 'went_live' };
+  notifications.tap(pushedAlert(notice), "I'm leaving");
+  await sam.launch();
+  sam.client.onOpenRequest(() => {})();
+  await world.settle();
+  expect(rowOf(sam, { seenBy: mara, in: id }).status).toBe('on_the_way');
 });
 
 test('a plain tap opens the meetup and joins nobody', async () => {

@@ -87,9 +87,12 @@ export async function createClient({ serverUrl, ports }: ClientOptions): Promise
 /** "I'm leaving" on a notification joins and sets off in one tap. */
 async function actOn(
   { meetupId, leaving }: AlertResponse,
-  { meetups, outbox, sharing }: Parts,
+  { meetups, outbox, sharing, sync }: Parts,
 ): Promise<void> {
-  if (!leaving || meetups.get(meetupId)?.meetup.state !== 'live') return;
+  if (!leaving) return;
+  // A push can tell of an early start that this device has not heard of.
+  if (meetups.get(meetupId)?.meetup.state === 'scheduled') await sync.fetchAll();
+  if (meetups.get(meetupId)?.meetup.state !== 'live') return;
   if (!outbox.myStatus(meetupId)) await meetups.joinLive(meetupId);
   if (outbox.myStatus(meetupId)?.status !== 'arrived') sharing.setOff(meetupId);
 }

@@ -10,7 +10,7 @@ import { watchPushTargets } from './push-targets';
 
 /** The server's FCM messages name this channel too. */
 const CHANNEL = 'alerts';
-/** Names both the action and the category of alerts that carry it. */
+/** Names both the action and the category of alerts that carry it, pushed ones included. */
 const LEAVING = 'leaving';
 /** iOS refuses a time that is not ahead by a whole second. */
 const SHORTEST_NOTICE = 2 * SECOND;

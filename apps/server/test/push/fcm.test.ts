@@ -71,3 +71,10 @@ it.each([
   fcm.answerNext(fcmError(status, code, headers));
   expect(await services.send(targets.fcm, alertOf())).toMatchObject(outcome);
 });
+
+it('offers "I\'m leaving" on a go-live alone', async () => {
+  const { services, targets, fcm } = await setUpServices();
+  for (const kind of ['went_live', 'cancelled'])
+    await services.send(targets.fcm, alertOf({ kind }));
+  expect(fcm.pushes.map(({ data }) => data.categoryId)).toEqual(['leaving', undefined]);
+});

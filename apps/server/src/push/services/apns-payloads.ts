@@ -1,6 +1,6 @@
 import { type Instant, type Notice, SECOND } from '@meetup-eta/core';
 import { words } from '@meetup-eta/wording';
-import { clip, type LiveViewMessage, openAlert } from './message';
+import { categoryOf, clip, type LiveViewMessage, openAlert } from './message';
 
 /** The Swift struct that the app and its widget both compile. */
 const ATTRIBUTES_TYPE = 'MeetupAttributes';
@@ -21,7 +21,12 @@ export function alertPush(notice: Notice, bundleId: string): ApnsPush {
       'apns-collapse-id': id,
     },
     payload: {
-      aps: { alert: { title, body }, sound: 'default', 'thread-id': meetupId },
+      aps: {
+        alert: { title, body },
+        sound: 'default',
+        'thread-id': meetupId,
+        category: categoryOf(notice),
+      },
       // expo-notifications hands this key alone to the app, as `content.data`.
       body: { id, meetupId },
     },

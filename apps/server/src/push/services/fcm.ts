@@ -1,7 +1,7 @@
 import { type Clock, HOUR, MINUTE, type Notice, SECOND } from '@meetup-eta/core';
 import { SignJWT } from 'jose';
 import * as z from 'zod';
-import { openAlert } from './message';
+import { categoryOf, openAlert } from './message';
 import type { PushNetwork } from './network';
 import { outcomeOfRefusal, type PushOutcome } from './outcome';
 import { ReusedToken } from './reused-token';
@@ -95,7 +95,14 @@ function messageFor(device: string, notice: Notice, lifetime: number): object {
   const forTap = JSON.stringify({ id, meetupId });
   return {
     token: device,
-    data: { title, message: body, body: forTap, tag: id, channelId: CHANNEL },
+    data: {
+      title,
+      message: body,
+      body: forTap,
+      tag: id,
+      channelId: CHANNEL,
+      categoryId: categoryOf(notice),
+    },
     android: { priority: 'HIGH', ttl: `${lifetime / SECOND}s` },
   };
 }

@@ -38,6 +38,11 @@ export function openAlert(notice: Notice): Alert {
   return sealedAlert({ kind: 'alert', notice: nameless, meetupName: words.alerts.anyMeetup });
 }
 
+/** The app's category for alerts that carry "I'm leaving". */
+export function categoryOf({ kind }: Notice): string | undefined {
+  return kind === 'went_live' ? 'leaving' : undefined;
+}
+
 /** Every service refuses more than 4 kB, and one character as people see it can take many bytes. */
 export function clip(text: string): string {
   return [...text].slice(0, 300).join('');
