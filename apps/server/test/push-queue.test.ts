@@ -1,73 +1,120 @@
-import { DAY, HOUR, MINUTE, SECOND } from '@meetup-eta/core';
+import { DAY, endpoints, HOUR, MINUTE, SECOND } from '@meetup-eta/core';
 import { describe, expect, test } from 'vitest';
 import { TestClock } from '../../../tests/support/test-clock';
 import { HEAD_START } from '../src/push/queue';
-import { apnsError, pushEnvironment, startStandIns } from './push/stand-ins';
+import { apnsError, fcmError, pushEnvironment, startStandIns } from './push/stand-ins';
 import { ok } from './support/person';
 import { startTestServer, TestServer } from './support/server';
 
 const PHONE = { kind: 'apns', token: 'a1' };
 const formats = { locale: 'en-GB', timeZone: 'Europe/London' };
 
-async function setUp(target = PHONE) {
+/** For each service: a device's address, and how it says "slow down" and "no such device". */
+const SERVICES = {
+  apns: {
+    address: () => PHONE,
+    throttled: apnsError(429, 'TooManyRequests'),
+    gone: apnsError(410, 'Unregistered'),
+    refused: apnsError(413, 'PayloadTooLarge'),
+    textOf: ({ payload }) => payload.aps.alert.body,
+  },
+  fcm: {
+    address: () => ({ kind: 'fcm', token: 'cKx9:APA91b' }),
+    throttled: fcmError(429, 'QUOTA_EXCEEDED'),
+    gone: fcmError(404, 'UNREGISTERED'),
+    refused: fcmError(400, 'INVALID_ARGUMENT'),
+    textOf: ({ data }) => data.message,
+  },
+  web: {
+    address: async ({ web }, server) =>
+      web.subscribe(ok(await server.call('GET', endpoints.getServerInfo.path)).webPushKey),
+    throttled: { status: 429 },
+    gone: { status: 410 },
+    refused: { status: 400 },
+    textOf: ({ payload }) => payload.body,
+  },
+};
+
+async function setUp(address = SERVICES.apns.address) {
   const clock = new TestClock();
-  const { apns, network } = await startStandIns(clock);
-  const options = { clock, pushNetwork: network };
+  const standIns = await startStandIns(clock);
+  const options = { clock, pushNetwork: standIns.network };
   const server = await startTestServer(pushEnvironment(), options);
   const host = await server.addPerson('Mara');
   const meetup = await host.plan();
   const [guest] = await server.addMembers(meetup, 1);
   const register = async (body) => ok(await guest.call('PUT', '/me/push-targets', body)).accepted;
-  expect(await register(target)).toBe(true);
-  return { server, options, apns, host, guest, meetup, register };
+  expect(await register(await address(standIns, server))).toBe(true);
+  return { ...standIns, server, options, host, guest, meetup, register };
 }
 
-describe('an alert', () => {
+describe.each(Object.keys(SERVICES))('an alert through %s', (name) => {
+  const { address, throttled, gone, refused, textOf } = SERVICES[name];
+
+  /** The host has changed the note, and the guest's push is queued. */
+  async function queued() {
+    const parts = await setUp(address);
+    ok(await parts.host.edit(parts.meetup, { note: 'Side door' }));
+    return { ...parts, service: parts[name] };
+  }
+
   test('is pushed once across a restart and two servers, and the inbox does not repeat it', async () => {
-    const { server, options, apns, host, guest, meetup } = await setUp();
-    ok(await host.edit(meetup, { note: 'Side door' }));
+    const { server, options, service, guest } = await queued();
     await server.restart();
     const second = await TestServer.start(server.env, options);
     for (const wait of [HEAD_START, HOUR]) await Promise.all([server.pass(wait), second.pass(0)]);
-    expect(apns.pushes).toHaveLength(1);
+    expect(service.pushes).toHaveLength(1);
     expect(await guest.noticeKinds()).toEqual([]);
   });
 
   test('goes out by itself, unless an open app has shown it first', async () => {
-    const { server, apns, host, guest, meetup } = await setUp();
-    ok(await host.edit(meetup, { note: 'Side door' }));
+    const { server, service, host, guest, meetup } = await queued();
     const [shown] = (await guest.me()).notices;
     ok(await guest.call('POST', '/me/notices/clear', { ids: [shown.id] }));
     ok(await host.edit(meetup, { title: 'Dinner' }));
     server.clock.advance(HEAD_START);
-    await expect.poll(() => apns.pushes).toHaveLength(1);
+    await expect.poll(() => service.pushes, { timeout: 20 * SECOND }).toHaveLength(1);
+    await server.pass(0);
     await server.pass(HOUR);
-    expect(apns.pushes.map(({ payload }) => payload.aps.alert.body)).toEqual([
-      'The host changed the title.',
-    ]);
+    expect(service.pushes.map(textOf)).toEqual(['The host changed the title.']);
   });
 
-  test('waits longer after each failure, and stays in the inbox meanwhile', async () => {
-    const { server, apns, host, guest, meetup } = await setUp();
-    for (const _ of [1, 2]) apns.answerNext(apnsError(429, 'TooManyRequests'));
-    ok(await host.edit(meetup, { note: 'Side door' }));
+  test('waits a minute when throttled, across a restart, and stays in the inbox meanwhile', async () => {
+    const { server, service, guest } = await queued();
+    for (const _ of [1, 2]) service.answerNext(throttled);
     await server.pass(HEAD_START);
-    await server.pass(9 * SECOND);
-    expect(apns.requests).toBe(1);
+    await server.restart();
+    await server.pass(59 * SECOND);
+    expect(service.requests).toBe(1);
     expect(await guest.noticeKinds()).toEqual(['edited']);
     for (const _ of [1, 2, 3]) await server.pass(2 * MINUTE);
-    expect([apns.requests, apns.pushes.length]).toEqual([3, 1]);
+    expect([service.requests, service.pushes.length]).toEqual([3, 1]);
   });
 
-  test('to a dead address is left to the inbox, and the address is forgotten', async () => {
-    const { server, apns, host, guest, meetup } = await setUp();
-    apns.answerNext(apnsError(410, 'Unregistered'));
-    ok(await host.edit(meetup, { note: 'Side door' }));
+  test('is not tried again once the inbox has shown it', async () => {
+    const { server, service, guest } = await queued();
+    service.answerNext(throttled);
     await server.pass(HEAD_START);
-    expect(await server.query('select id from push_targets')).toEqual([]);
+    const [shown] = (await guest.me()).notices;
+    ok(await guest.call('POST', '/me/notices/clear', { ids: [shown.id] }));
+    await server.pass(HOUR);
+    expect([service.requests, service.pushes.length]).toEqual([1, 0]);
+  });
+
+  test.each([
+    ['to a dead address', 'is forgotten', gone, 0],
+    ['that is refused for good', 'is kept', refused, 1],
+  ])('%s is left to the inbox, and the address %s', async (_, __, answer, addresses) => {
+    const { server, service, guest } = await queued();
+    service.answerNext(answer);
+    for (const wait of [HEAD_START, HOUR]) await server.pass(wait);
+    expect(service.requests).toBe(1);
+    expect(await server.query('select id from push_targets')).toHaveLength(addresses);
     expect(await guest.noticeKinds()).toEqual(['edited']);
   });
+});
 
+describe('an alert', () => {
   test('that says "it is live" is dropped once it no longer is', async () => {
     const { server, apns, host, meetup } = await setUp();
     for (const action of ['start', 'end']) ok(await host.act(meetup, action));
@@ -99,7 +146,7 @@ describe('a live view', () => {
     pushes.map(({ payload: { aps } }) => ({ event: aps.event, ...aps['content-state'] }));
 
   test('starts at go-live, and shows only the plan until its owner joins', async () => {
-    const { server, apns, host, meetup, register } = await setUp(START);
+    const { server, apns, host, meetup, register } = await setUp(() => START);
     await server.pass(DAY - HOUR);
     ok(await host.join(meetup));
     await server.pass(HEAD_START);
@@ -113,7 +160,7 @@ describe('a live view', () => {
   });
 
   test('gets changes gathered, and ends with nothing in it when its owner is removed', async () => {
-    const { server, apns, host, guest, meetup, register } = await setUp(START);
+    const { server, apns, host, guest, meetup, register } = await setUp(() => START);
     ok(await host.act(meetup, 'start'));
     for (const member of [host, guest]) ok(await member.join(meetup));
     ok(await guest.share(meetup, 'arrived'));
