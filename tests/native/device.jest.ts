@@ -27,3 +27,11 @@ test('the client is told of real changes alone, since each makes it reconnect', 
     [false, true, 'America/New_York'],
   ]);
 });
+
+test("a zone that the engine refuses gives way to the engine's own", () => {
+  const stop = device.onChange(() => {});
+  system.timeZone = 'Nowhere/Unknown';
+  system.unlock();
+  stop();
+  expect(device.formats().timeZone).toBe(new Intl.DateTimeFormat().resolvedOptions().timeZone);
+});

@@ -27,6 +27,12 @@ const STYLES = {
   weekdayInitial: { weekday: 'narrow' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
+/** Spelled out, because on iOS Hermes ignores an hour cycle beside a time style. */
+const CLOCKS = {
+  12: { hour: 'numeric', minute: '2-digit', hourCycle: 'h12' },
+  24: { hour: '2-digit', minute: '2-digit', hourCycle: 'h23' },
+} as const satisfies Record<number, Intl.DateTimeFormatOptions>;
+
 // Making a formatter costs about as much as a hundred uses of it.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 const MAX_FORMATTERS = 500;
@@ -37,9 +43,12 @@ export function format(style: keyof typeof STYLES, instant: Instant, formats: Fo
   let formatter = formatters.get(key);
   if (!formatter) {
     if (formatters.size >= MAX_FORMATTERS) formatters.clear();
-    const hourCycle = hour12 === undefined ? undefined : hour12 ? 'h12' : 'h23';
-    formatter = new Intl.DateTimeFormat(locale, { ...STYLES[style], timeZone, hourCycle });
+    const isSwitched = style === 'time' && hour12 !== undefined;
+    const options = isSwitched ? CLOCKS[hour12 ? 12 : 24] : STYLES[style];
+    formatter = new Intl.DateTimeFormat(locale, { ...options, timeZone });
     formatters.set(key, formatter);
   }
-  return formatter.format(instant);
+  const text = formatter.format(instant);
+  // On Android, Hermes asks the system for hours from 1 to 24, whatever the hour cycle.
+  return style === 'time' ? text.replace(/^(\D*)24/, (_, before) => `${before}00`) : text;
 }
