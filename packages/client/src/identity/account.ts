@@ -2,6 +2,7 @@ import { APP_SCHEME } from '@meetup-eta/core';
 import { nameOf } from '@meetup-eta/wording';
 import { ignoring } from '../failure';
 import type { Parts } from '../parts';
+import { Emitter } from '../runtime/emitter';
 
 type Needs = Pick<
   Parts,
@@ -21,6 +22,10 @@ type Needs = Pick<
 
 /** What happens to an identity as a whole: recovered, renamed, carried over, replaced or erased. */
 export class Account {
+  readonly #erased = new Emitter();
+  /** For what lives outside the store, so that work under way leaves nothing behind. */
+  readonly onErased = this.#erased.subscribe;
+
   constructor(private readonly parts: Needs) {
     parts.identity.onReplaced(() => this.#offerRejoining());
   }
@@ -77,6 +82,7 @@ export class Account {
     socket.stop();
     cache.clear();
     store.clear();
+    this.#erased.emit();
     erasures.send();
     const files = await ports.files.list();
     await Promise.all([forgotten, store.flush(), ...files.map((name) => ports.files.remove(name))]);

@@ -21,11 +21,20 @@ export class AreaShelf {
   readonly #saved = new Map<string, SavedArea>();
   readonly #transfers = new Map<string, 'downloading' | 'failed'>();
   #offered: Area[] = [];
+  /** Work that began before local data was deleted must not put anything back. */
+  #erasures = 0;
 
   constructor(
-    private readonly client: Pick<Client, 'api' | 'ports'>,
+    private readonly client: Pick<Client, 'account' | 'api' | 'ports'>,
     private readonly onChange: () => void,
-  ) {}
+  ) {
+    client.account.onErased(() => {
+      this.#erasures++;
+      this.#saved.clear();
+      this.#transfers.clear();
+      onChange();
+    });
+  }
 
   get saved(): SavedArea[] {
     return [...this.#saved.values()];
@@ -43,8 +52,9 @@ export class AreaShelf {
     return { list, offersChoice: list.some((area) => !only || !isSameArea(area, only)) };
   }
 
-  /** Matches what is in memory to the files, which deleting local data empties. */
+  /** Matches what is in memory to the files, which another tab may have changed. */
   async loadSaved(): Promise<void> {
+    const erasures = this.#erasures;
     const { files } = this.client.ports;
     const names = (await files.list()).filter((name) => name.startsWith(FILE_PREFIX));
     const ids = names.map((name) => name.slice(FILE_PREFIX.length));
@@ -52,16 +62,19 @@ export class AreaShelf {
     for (const id of ids.filter((each) => !this.#saved.has(each))) {
       const bytes = await files.read(FILE_PREFIX + id);
       // A damaged pack goes, and its area is on offer again.
-      if (bytes) await this.#unpack(id, bytes).catch(() => files.remove(FILE_PREFIX + id));
+      const area = bytes && (await unpack(id, bytes).catch(() => files.remove(FILE_PREFIX + id)));
+      if (area && erasures === this.#erasures) this.#saved.set(id, area);
     }
     this.onChange();
   }
 
   /** Learns what the server has, and fetches what is out of date or needs no choosing. */
   async refresh(): Promise<void> {
+    const erasures = this.#erasures;
     this.#offered = (await this.client.api.call('listAreas', { once: true })).areas;
     this.onChange();
     for (const area of this.#offered) {
+      if (erasures !== this.#erasures) return;
       if (this.#savedAs(area) || area === this.#onlySmallArea()) await this.download(area.id);
     }
   }
@@ -69,16 +82,20 @@ export class AreaShelf {
   async download(id: string): Promise<void> {
     const area = this.#offered.find((each) => each.id === id);
     if (!area || this.#saved.has(id) || this.#transfers.get(id) === 'downloading') return;
+    const erasures = this.#erasures;
     this.#transfers.set(id, 'downloading');
     this.onChange();
     try {
       const bytes = await this.client.api.call('getPlacePack', { params: { id } });
+      const unpacked = await unpack(id, bytes);
+      if (erasures !== this.#erasures) return;
       const outdated = this.#savedAs(area);
-      await this.#unpack(id, bytes);
+      this.#saved.set(id, unpacked);
       this.#transfers.delete(id);
       // With no room to keep it, the pack still serves until the picker is next opened.
       await this.client.ports.files.write(FILE_PREFIX + id, bytes);
-      if (outdated) await this.remove(outdated.id);
+      if (erasures !== this.#erasures) await this.remove(id);
+      else if (outdated) await this.remove(outdated.id);
     } catch (error) {
       report(error);
       if (this.#transfers.has(id)) this.#transfers.set(id, 'failed');
@@ -92,13 +109,6 @@ export class AreaShelf {
     this.onChange();
   }
 
-  async #unpack(id: string, bytes: Uint8Array): Promise<void> {
-    const { area: name, places, ...about } = await inSlices(readPlacePack(bytes));
-    const index = await inSlices(PlaceIndex.build(places));
-    const size = { placeCount: places.length, bytes: bytes.length };
-    this.#saved.set(id, { id, name, ...about, ...size, index });
-  }
-
   #savedAs(area: Area): SavedArea | undefined {
     return this.saved.find((each) => isSameArea(each, area));
   }
@@ -107,6 +117,12 @@ export class AreaShelf {
     const [only, another] = this.#offered;
     return only && !another && only.bytes <= SMALL_PACK_BYTES ? only : null;
   }
+}
+
+async function unpack(id: string, bytes: Uint8Array): Promise<SavedArea> {
+  const { area: name, places, ...about } = await inSlices(readPlacePack(bytes));
+  const index = await inSlices(PlaceIndex.build(places));
+  return { id, name, ...about, placeCount: places.length, bytes: bytes.length, index };
 }
 
 /** The areas whose name or region has a word that each typed word begins. */

@@ -14,7 +14,7 @@ export class PlaceLibrary {
   #loading: Promise<void> | null = null;
 
   constructor(
-    private readonly client: Pick<Client, 'api' | 'ports'>,
+    private readonly client: Pick<Client, 'account' | 'api' | 'ports'>,
     private readonly onChange: () => void,
   ) {
     this.areas = new AreaShelf(client, onChange);

@@ -1,0 +1,92 @@
+import { describe, expect, it } from 'vitest';
+import { placeFinderOf } from '../../src/places';
+import { EASTPORT, names, openPicker, sent, silenceWarnings, standIn, type } from './picker';
+
+describe('typing and pasting', () => {
+  it('answers the last of several quick keystrokes, and sends nothing', async () => {
+    const { finder, device } = await openPicker();
+    const before = sent(device).length;
+    const answered = new Set();
+    finder.subscribe(() => {
+      if (finder.state.search.status === 'done') answered.add(finder.state.search.query);
+    });
+    for (const text of ['e', 'ea', 'eas']) finder.setQuery(text);
+    expect(await type(finder, 'east')).toMatchObject({
+      results: [{ name: 'Eastport', kind: 'town' }],
+      noVenueMatches: true,
+      online: null,
+    });
+    expect([...answered]).toEqual(['east']);
+    expect(sent(device)).toHaveLength(before);
+    finder.setQuery(' ');
+    expect(finder.state.search).toMatchObject({ status: 'idle', results: [] });
+  });
+
+  it('answers what was typed while the places were still loading', async () => {
+    const { person } = await openPicker();
+    await person.relaunch();
+    const bundled = {};
+    person.client.ports.loadBundledPlaces = () => new Promise((done) => (bundled.arrive = done));
+    const finder = placeFinderOf(person.client);
+    const opened = finder.open();
+    expect((await type(finder, '44.1, -70.2')).isPasted).toBe(true);
+    finder.setQuery('eastport');
+    await expect.poll(() => finder.state.search.isPasted).toBe(false);
+    expect(finder.state.search).toMatchObject({ status: 'searching', noVenueMatches: false });
+    bundled.arrive([EASTPORT]);
+    await opened;
+    expect(names(finder.state.search.results)).toEqual(['Eastport']);
+  });
+
+  it('still reads pasted spots when search is unavailable, and recovers on reopening', async () => {
+    silenceWarnings();
+    const { finder, device } = await openPicker({ setUp: (each) => (each.places = null) });
+    expect(finder.state).toMatchObject({ bundled: 'unavailable', credits: [] });
+    expect(await type(finder, `geo:44.1,-70.2?q=${'N'.repeat(300)}`)).toMatchObject({
+      isPasted: true,
+      results: [{ name: `${'N'.repeat(119)}…`, lat: 44.1, lon: -70.2 }],
+    });
+    expect(await type(finder, '144.1, 70.2')).toMatchObject({ problem: 'outOfRange', results: [] });
+
+    device.places = [{ name: 'Not a place' }];
+    await finder.open();
+    expect(finder.state.bundled).toBe('unavailable');
+    device.places = [EASTPORT];
+    await finder.open();
+    expect(finder.state).toMatchObject({ bundled: 'ready', credits: ['geonames', 'ourairports'] });
+  });
+
+  it('opens a short link on a tap only, and asks no host but the one it named', async () => {
+    const long = 'https://www.google.com/maps/place/The+Anchor/data=!3d44.1!4d-70.2';
+    const shortener = await standIn((response, { url }) =>
+      (url === '/AbC'
+        ? response.writeHead(302, { Location: long })
+        : response.writeHead(404)
+      ).end(),
+    );
+    const { finder, device } = await openPicker();
+    const asked = [];
+    const { fetch } = device.network;
+    device.network.fetch = (input, init) => {
+      if (typeof input !== 'string') return fetch(input, init);
+      asked.push([input, init.redirect]);
+      return fetch(shortener.url + new URL(input).pathname, { redirect: 'manual' });
+    };
+
+    expect(await type(finder, 'Come! https://maps.app.goo.gl/AbC')).toMatchObject({
+      problem: 'shortLink',
+      shortLink: { host: 'maps.app.goo.gl', status: 'offered' },
+    });
+    expect(asked).toEqual([]);
+    await finder.openShortLink();
+    expect(asked).toEqual([['https://maps.app.goo.gl/AbC', 'manual']]);
+    expect(finder.state.search.results).toMatchObject([{ name: 'The Anchor', lat: 44.1 }]);
+
+    await type(finder, 'https://maps.app.goo.gl/Gone');
+    await finder.openShortLink();
+    expect(finder.state.search.shortLink.status).toBe('failed');
+
+    device.network.keepsCookies = true;
+    expect((await type(finder, 'https://maps.app.goo.gl/AbC')).shortLink).toBeNull();
+  });
+});
