@@ -5,17 +5,22 @@
  */
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { writeBundledPlaces } from '@meetup-eta/travel/places';
 import { worldPlaces } from './build-places/world-places';
 
-/** The app bundles the first. The command line reads the second. */
-const TARGETS = ['apps/app/generated/places.json', 'dist/places.json'];
-
 const places = worldPlaces();
-for (const target of TARGETS) {
+const text = writeBundledPlaces(places);
+const files = {
+  'dist/places.json': text,
+  'apps/app/generated/places.json': text,
+  // A phone's bundle would make every object at once. As one string, it is parsed in slices.
+  'apps/app/generated/places-text.json': JSON.stringify(text),
+};
+for (const [target, content] of Object.entries(files)) {
   const path = join(import.meta.dirname, '..', target);
   await mkdir(dirname(path), { recursive: true });
   // Another build may be reading it.
-  await writeFile(`${path}.${process.pid}`, JSON.stringify(places));
+  await writeFile(`${path}.${process.pid}`, content);
   await rename(`${path}.${process.pid}`, path);
 }
 console.log(`Wrote ${places.length.toLocaleString('en')} towns and airports.`);

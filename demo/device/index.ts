@@ -82,7 +82,8 @@ export class SimulatedDevice {
         update: async (model) => void this.liveViews.set(model.meetupId, model),
         end: async (meetupId) => void this.liveViews.delete(meetupId),
       },
-      loadBundledPlaces: async () => this.places ?? Promise.reject(new Error('No places file')),
+      loadBundledPlaces: async () =>
+        this.places ? JSON.stringify(this.places) : Promise.reject(new Error('No places file')),
     };
   }
 }

@@ -2,6 +2,7 @@ import { execFile } from 'node:child_process';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
+import { writeBundledPlaces } from '@meetup-eta/travel/places';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { worldPlaces } from '../../../scripts/build-places/world-places';
 import { buildServer } from '../../../scripts/build-server';
@@ -15,7 +16,7 @@ beforeAll(async () => {
   await mkdir(cache, { recursive: true });
   dist = await mkdtemp(join(cache, 'places-command-'));
   await buildServer(join(dist, 'server'));
-  await writeFile(join(dist, 'places.json'), JSON.stringify(worldPlaces()));
+  await writeFile(join(dist, 'places.json'), writeBundledPlaces(worldPlaces()));
   await writeFile(join(dist, 'coast.json'), JSON.stringify([NOODLE_BAR]));
   await run('region', 'add', join(dist, 'coast.json'));
 });

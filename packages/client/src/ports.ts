@@ -16,8 +16,8 @@ export interface Ports {
   location: LocationSource;
   notifier: Notifier;
   liveView: LiveView;
-  /** The places file that ships with the app, parsed. Loaded on the first search. */
-  loadBundledPlaces(): Promise<unknown>;
+  /** The text of the places file that ships with the app. Loaded on the first search. */
+  loadBundledPlaces(): Promise<string>;
 }
 
 export interface Network {

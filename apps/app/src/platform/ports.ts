@@ -24,6 +24,6 @@ export function createPorts(serverUrl: string): Ports {
     location,
     notifier,
     liveView,
-    loadBundledPlaces: async () => (await import('../../generated/places.json')).default,
+    loadBundledPlaces: async () => (await import('../../generated/places-text.json')).default,
   };
 }

@@ -24,6 +24,6 @@ export function createPorts(_serverUrl: string): Ports {
     location,
     notifier,
     liveView,
-    loadBundledPlaces: async () => (await fetch(placesUrl)).json(),
+    loadBundledPlaces: async () => (await fetch(placesUrl)).text(),
   };
 }

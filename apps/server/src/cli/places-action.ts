@@ -63,7 +63,7 @@ async function regionPlaces(): Promise<Place[][]> {
 
 async function bundledPlaces(): Promise<Place[]> {
   try {
-    return atOnce(readBundledPlaces(JSON.parse(await readFile(BUNDLED_PLACES, 'utf8'))));
+    return atOnce(readBundledPlaces(await readFile(BUNDLED_PLACES, 'utf8')));
   } catch (cause) {
     throw new SetupError('The bundled places cannot be read. Run "npm run build".', { cause });
   }

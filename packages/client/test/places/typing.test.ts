@@ -33,7 +33,7 @@ describe('typing and pasting', () => {
     finder.setQuery('eastport');
     await expect.poll(() => finder.state.search.isPasted).toBe(false);
     expect(finder.state.search).toMatchObject({ status: 'searching', noVenueMatches: false });
-    bundled.arrive([EASTPORT]);
+    bundled.arrive(JSON.stringify([EASTPORT]));
     await opened;
     expect(names(finder.state.search.results)).toEqual(['Eastport']);
   });

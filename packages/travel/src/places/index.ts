@@ -1,4 +1,4 @@
-export { readBundledPlaces } from './bundled-places';
+export { readBundledPlaces, writeBundledPlaces } from './bundled-places';
 export { type LookUp, lookUp, placesIn } from './look-up';
 export { findNearby, type Nearby } from './nearby';
 export type { PasteProblem } from './paste/pasted';
