@@ -5,7 +5,7 @@ import { nameOf, words } from '@meetup-eta/wording';
 import type { ComponentProps, ReactElement } from 'react';
 import { useClient } from '../../../client-context';
 import { Sheet } from '../../../ui/sheet';
-import { DestinationMapSheet } from '../../map/destination-map-sheet';
+import { DestinationMap } from '../../map/destination-map';
 import { Answers } from './answers';
 import { HostControls } from './host-controls';
 import { Menu } from './menu';
@@ -20,7 +20,6 @@ export function MeetupSheet({ panel, view }: { panel: Panel; view: View }): Reac
   const client = useClient();
   const open = useOpenPanel();
   const close = (): void => open(null);
-  if (panel.kind === 'map') return <DestinationMapSheet meetup={view.meetup} onClose={close} />;
   return <Sheet {...contentOf(panel, client, view)} onClose={close} />;
 }
 
@@ -32,6 +31,12 @@ function contentOf(
   const { meetup } = view;
   const { menu, trip } = words;
   switch (panel.kind) {
+    case 'map':
+      return {
+        title: meetup.destName,
+        message: meetup.destAddress ?? undefined,
+        children: <DestinationMap meetup={meetup} />,
+      };
     case 'mode':
       return {
         title: trip.mode,

@@ -6,19 +6,13 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/button';
 import { Footnote } from '../../ui/footnote';
-import { Sheet } from '../../ui/sheet';
 import { openDirections } from './directions';
 import { PlaceMap } from './place-map';
 
-interface DestinationMapSheetProps {
-  meetup: Meetup;
-  onClose: () => void;
-}
-
-export function DestinationMapSheet({ meetup, onClose }: DestinationMapSheetProps): ReactElement {
-  const { destName, destAddress, destLat, destLon } = meetup;
+export function DestinationMap({ meetup }: { meetup: Meetup }): ReactElement {
+  const { destName, destLat, destLon } = meetup;
   return (
-    <Sheet title={destName} message={destAddress ?? undefined} onClose={onClose}>
+    <>
       <PlaceMap
         // A moved destination is another map, and another thing to tell a third party.
         key={`${destLat},${destLon}`}
@@ -31,6 +25,6 @@ export function DestinationMapSheet({ meetup, onClose }: DestinationMapSheetProp
         onPress={() => openDirections(meetup)}
       />
       <Footnote icon={Lock} text={words.map.directionsExplained} />
-    </Sheet>
+    </>
   );
 }
