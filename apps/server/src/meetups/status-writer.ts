@@ -3,7 +3,9 @@ import type { Resources } from '../context';
 import { asStored } from './status-rules';
 import type { StatusWrite } from './store-statuses';
 
-/** Under load, commits are this many milliseconds apart, so that writes share a disk flush. */
+/** A batch of this size means that statuses come faster than they could be committed singly. */
+const CROWDED = 12;
+/** After such a batch the next waits this many milliseconds, so that more share its disk flush. */
 const COMMIT_SPACING = 4;
 const MAX_BATCH = 1000;
 
@@ -42,10 +44,11 @@ export class StatusWriter {
   }
 
   readonly #run = async (): Promise<void> => {
-    this.#isRunning = this.#waiting.length > 0;
-    if (!this.#isRunning) return;
-    await this.#commitNext();
-    setTimeout(this.#run, this.#waiting.length >= MAX_BATCH ? 0 : COMMIT_SPACING);
+    const size = this.#waiting.length;
+    if (size > 0) await this.#commitNext();
+    if (size >= CROWDED && size < MAX_BATCH) setTimeout(this.#run, COMMIT_SPACING);
+    else if (this.#waiting.length > 0) setImmediate(this.#run);
+    else this.#isRunning = false;
   };
 
   #commitNext(): Promise<void> {

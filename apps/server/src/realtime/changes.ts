@@ -3,22 +3,32 @@ import type { StatusEvent } from '../db/events';
 import type { Subscriber } from './snapshot';
 import { toWire } from './wire';
 
-/** Sends one frame to all who see the group, less the statuses that came from their own socket. */
-export function sendChanges(audience: Subscriber[], base: Changes, statuses: StatusEvent[]): void {
-  const frameWith = (events: StatusEvent[]): Buffer | null => {
-    if (events.length > 0) return toWire({ ...base, statuses: events.map(({ row }) => row) });
-    return base.joined || base.left ? toWire(base) : null;
-  };
-  const shared = frameWith(statuses);
-  if (!shared) return;
+type Turnover = Pick<Changes, 'meetupId' | 'joined' | 'left'>;
 
-  for (const { connection, profileId, seesGroup } of audience) {
-    if (!seesGroup) continue;
+/** Sends one frame to all who see the group, less the statuses that came from their own socket. */
+export function sendChanges(
+  audience: Subscriber[],
+  turnover: Turnover,
+  statuses: StatusEvent[],
+): void {
+  const shared = frameOf(turnover, statuses);
+  if (!shared) return;
+  for (const subscriber of audience) {
+    if (!subscriber.seesGroup) continue;
     const isOwn = ({ origin, row }: StatusEvent): boolean =>
-      origin === connection.mark && row[0] === profileId;
+      origin === subscriber.connection.mark && row[0] === subscriber.profileId;
     const bytes = statuses.some(isOwn)
-      ? frameWith(statuses.filter((each) => !isOwn(each)))
+      ? frameOf(
+          turnover,
+          statuses.filter((each) => !isOwn(each)),
+        )
       : shared;
-    if (bytes) connection.sendWire(bytes);
+    if (bytes) subscriber.connection.sendWire(bytes);
   }
+}
+
+function frameOf({ meetupId, joined, left }: Turnover, events: StatusEvent[]): Buffer | null {
+  const statuses = events.length > 0 ? events.map(({ row }) => row) : undefined;
+  if (!(joined || left || statuses)) return null;
+  return toWire({ type: 'changes', meetupId, joined, left, statuses });
 }

@@ -5,6 +5,7 @@ import { WebSocket } from 'ws';
 import type { Refusal } from '../refusal';
 import type { Room } from './room';
 import { toWire } from './wire';
+import { writeThrough } from './write-through';
 
 /** A reader that is this far behind has stopped. It gets whole views when it comes back. */
 export const MAX_BACKLOG_BYTES = 1024 * 1024;
@@ -20,6 +21,12 @@ const CLOSE_CODES: Partial<Record<ErrorCode, number>> = {
 /** Begins at random, so that two servers' marks do not meet. */
 let lastMark = randomInt(2 ** 29);
 
+const withUnsent: Connection[] = [];
+
+function writeAllUnsent(): void {
+  for (const connection of withUnsent.splice(0)) connection.writeUnsent();
+}
+
 /** A socket and the little that is kept with it. It has no timer or closure of its own. */
 export class Connection extends WebSocket {
   stream!: Duplex;
@@ -34,6 +41,7 @@ export class Connection extends WebSocket {
    * the view may have been read before that status was stored.
    */
   mark = 0;
+  #unsent: [Buffer, ...Buffer[]] | undefined;
 
   renewMark(): void {
     this.mark = ++lastMark;
@@ -43,8 +51,29 @@ export class Connection extends WebSocket {
     this.sendWire(toWire(frame));
   }
 
+  /**
+   * Frames go out together once the code that is running has ended. A socket with several gets one
+   * write, and making frames is not slowed by the system calls that would come between them.
+   */
   sendWire(bytes: Buffer): void {
-    if (this.readyState === WebSocket.OPEN && !this.dropIfStalled()) this.stream.write(bytes);
+    if (this.#unsent) {
+      this.#unsent.push(bytes);
+      return;
+    }
+    this.#unsent = [bytes];
+    if (withUnsent.push(this) === 1) process.nextTick(writeAllUnsent);
+  }
+
+  writeUnsent(): void {
+    const frames = this.#unsent;
+    this.#unsent = undefined;
+    if (!frames || this.readyState !== WebSocket.OPEN || this.dropIfStalled()) return;
+    writeThrough(this.stream, frames.length === 1 ? frames[0] : Buffer.concat(frames));
+  }
+
+  override close(code?: number, reason?: string | Buffer): void {
+    this.writeUnsent();
+    super.close(code, reason);
   }
 
   dropIfStalled(): boolean {

@@ -1,9 +1,12 @@
 import { type ClientFrame, clientFrame, type ProfileId } from '@meetup-eta/core';
+import * as z from 'zod';
 import type { Context } from '../context';
 import { refusalFor } from '../failure';
 import { Refusal } from '../refusal';
 import type { Connection } from './connection';
 import type { Hub } from './hub';
+
+const compiledFrame = z.compile(clientFrame, { strict: true });
 
 /** Answers the frames that clients send. */
 export class Conversation {
@@ -21,7 +24,7 @@ export class Conversation {
     }
     try {
       const json = readJson(data);
-      const frame = clientFrame.safeParse(json);
+      const frame = compiledFrame.safeParse(json);
       if (!frame.success) this.#refuseFrame(connection, json, Refusal.invalid(frame.error));
       else if (connection.profileId) this.#answer(connection, connection.profileId, frame.data);
       else if (frame.data.type === 'hello') this.#greet(connection, frame.data.token);

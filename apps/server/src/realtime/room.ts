@@ -64,7 +64,7 @@ export class Room {
     if (touched) {
       void this.#readAgain(touched, statuses ?? []);
     } else if (statuses) {
-      sendChanges(this.#subscribers, { type: 'changes', meetupId: this.meetupId }, statuses);
+      sendChanges(this.#subscribers, { meetupId: this.meetupId }, statuses);
       if (this.#isLarge) this.#rest(GATHER_TIME);
     }
   }

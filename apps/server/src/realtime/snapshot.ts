@@ -1,6 +1,5 @@
 import { hash } from 'node:crypto';
 import {
-  type Changes,
   type Group,
   type Instant,
   type MeetupId,
@@ -98,8 +97,7 @@ export class Snapshot {
     );
     const joined = participants.filter(({ profileId }) => touched.has(profileId));
     const left = [...touched].filter((id) => !byId.has(id));
-    const base: Changes = {
-      type: 'changes',
+    const turnover = {
       meetupId: this.meetupId,
       ...(joined.length > 0 && { joined }),
       ...(left.length > 0 && { left }),
@@ -108,6 +106,6 @@ export class Snapshot {
       const current = byId.get(event.row[0]);
       return current ? { ...event, row: toStatusRow(current.profileId, current) } : [];
     });
-    sendChanges(audience, base, statuses);
+    sendChanges(audience, turnover, statuses);
   }
 }
