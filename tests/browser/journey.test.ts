@@ -7,21 +7,21 @@ import {
   choose,
   createMeetup,
   onboard,
-  recordSent,
   seeHeading,
   seeRow,
   seeText,
   tap,
 } from '../support/pages';
 import { away } from '../support/places';
+import { startWiretap } from '../support/wiretap';
 
 const ROUTE = [9137, 8713, 5981, 2663, 61].map((metres) => away(metres, 37));
 
 it('two people hold a meetup, see each other live, and send no position', async () => {
   const world = await startBrowserWorld();
   const mara = await world.openBrowser({ at: away(3000, 200) });
-  const sam = await world.openBrowser({ at: ROUTE[0] });
-  const sent = recordSent(sam);
+  const wiretap = await startWiretap(world.url);
+  const sam = await world.openBrowser({ at: ROUTE[0], proxy: wiretap.proxy });
   const problems = [];
   for (const page of [mara, sam]) {
     page.on('pageerror', (error) => problems.push(error.message));
@@ -54,17 +54,41 @@ it('two people hold a meetup, see each other live, and send no position', async 
   for (const page of [mara, sam]) await seeHeading(page, "Everyone's here");
 
   const places = {
-    sent: sent.join(),
+    sent: wiretap.bytes(),
     browser: JSON.stringify(await sam.context().storageState({ indexedDB: true })),
     log: await world.server.log(),
     database: bytesUnder(world.dataDir),
   };
-  expect(places.sent).toContain('on_the_way');
+  expect(places.sent.toString()).toContain('"displayName":"Sam"');
+  expect(places.sent.toString()).toContain('on_the_way');
   expect(placesHolding(ROUTE, places)).toEqual([]);
 
   await choose(mara, 'End meetup', 'End meetup');
   await seeText(sam, 'Ended');
   expect(problems).toEqual([]);
+});
+
+it('the check for positions finds a leak, whichever way it leaves', async () => {
+  const world = await startBrowserWorld();
+  const wiretap = await startWiretap(world.url);
+  const page = await world.openBrowser({ proxy: wiretap.proxy });
+  await onboard(page, 'Sam');
+  const leaks = {
+    address: (text) => fetch(`/health?${text}`),
+    header: (text) => fetch('/health', { headers: { 'x-note': text } }),
+    body: (body) => fetch(new Request('/tokens', { method: 'POST', body }).clone()),
+    beacon: (text) => navigator.sendBeacon('/tokens', new Blob([text])),
+    frame: (text) => {
+      const socket = new WebSocket('/socket');
+      socket.onopen = () => socket.send(text);
+    },
+  };
+  for (const [index, [way, leak]] of Object.entries(leaks).entries()) {
+    const found = () => placesHolding([ROUTE[index]], { [way]: wiretap.bytes() });
+    expect(found()).toEqual([]);
+    await page.evaluate(leak, ROUTE[index].lat.toFixed(4));
+    await expect.poll(found).toEqual([way]);
+  }
 });
 
 it('a meetup opens offline, holds a status, and keeps what was typed', async () => {

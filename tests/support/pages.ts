@@ -73,17 +73,3 @@ export async function choose(page, item, confirmation) {
   if (confirmation)
     await page.getByRole('dialog').getByRole('button', { name: confirmation, exact: true }).click();
 }
-
-/** Everything that a page sends from now on, by HTTP or over its socket. */
-export function recordSent(page) {
-  const sent = [];
-  page
-    .context()
-    .on('request', (request) =>
-      sent.push(JSON.stringify([request.url(), request.headers(), request.postData()])),
-    );
-  page.on('websocket', (socket) =>
-    socket.on('framesent', ({ payload }) => sent.push(String(payload))),
-  );
-  return sent;
-}
