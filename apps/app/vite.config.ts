@@ -1,8 +1,11 @@
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import subsetFont from 'subset-font';
+import { defineConfig, type Plugin } from 'vite';
 import { compression } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
+
+const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
 const extensions = [
   '.web.tsx',
@@ -43,17 +46,51 @@ const installable = VitePWA({
   },
 });
 
+/**
+ * The drawer `require`s native screens, which it never uses in a browser. That one call would make
+ * the bundler put every part of React Native that any screen uses into the first page load.
+ */
+const withoutNativeScreens: Plugin = {
+  name: 'without-native-screens',
+  transform: {
+    filter: { id: /@react-navigation.drawer.*ScreenFallback\.js$/ },
+    handler: (code) => ({
+      code: code.replace("require('react-native-screens')", 'null'),
+      map: null,
+    }),
+  },
+};
+
+/** Inter comes in weights 100 to 900. Without those that ui/theme.ts never asks for, it is a quarter smaller. */
+const narrowFont: Plugin = {
+  name: 'narrow-font',
+  async generateBundle(_options, bundle) {
+    for (const file of Object.values(bundle)) {
+      if (file.type !== 'asset' || !file.fileName.includes('inter-latin-wght')) continue;
+      file.source = await subsetFont(Buffer.from(file.source), null, {
+        keepAllGlyphs: true,
+        variationAxes: { wght: { min: 400, max: 700 } },
+      });
+    }
+  },
+};
+
 export default defineConfig(({ mode }) => ({
-  root: fileURLToPath(new URL('.', import.meta.url)),
+  root: here('.'),
   plugins: [
     react(),
+    withoutNativeScreens,
+    narrowFont,
     installable,
     // The server fills in the page's origin, so it compresses that one file itself.
     compression({ algorithms: ['gzip', 'brotliCompress'], include: /\.(js|mjs|css|json|svg)$/ }),
   ],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: {
-    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      { find: /^react-native-svg$/, replacement: here('src/web/svg.ts') },
+    ],
     extensions,
     dedupe: ['tinybase'],
   },
