@@ -6,24 +6,9 @@ import { gather } from '../support/gather';
 import { launchServerHere } from '../support/server-here';
 import { World } from '../support/world';
 import { anyStep, perform } from './actions';
+import { viewOnDevice, viewOnServer } from './server-view';
 
 const NAMES = ['Amber-Name', 'Basil-Name', 'Cedar-Name', 'Dahlia-Name'];
-
-/** Read past the clients, so that what they cache cannot vouch for itself. */
-async function askServer({ world, id }, { client }) {
-  const headers = { Authorization: `Bearer ${await tokenOf(world, client)}` };
-  const response = await fetch(`${world.url}/meetups/${id}`, { headers });
-  return response.ok ? response.json() : null;
-}
-
-async function tokenOf(world, { identity }) {
-  const response = await fetch(`${world.url}/tokens`, {
-    method: 'POST',
-    headers: { 'Content-Type': 'application/json' },
-    body: JSON.stringify(identity.credentials),
-  });
-  return (await response.json()).token;
-}
 
 function expectNothingLeaked(scene, person, received) {
   for (const other of scene.world.people.filter((each) => each !== person)) {
@@ -40,10 +25,7 @@ function expectAgreement({ id }, { client }, view) {
     expect([undefined, 'ended', 'expired']).toContain(cached?.meetup.state);
     return;
   }
-  const asOnTheWire = JSON.stringify(cached, (key, value) =>
-    key.endsWith('At') && value !== null ? new Date(value).toISOString() : value,
-  );
-  expect(JSON.parse(asOnTheWire)).toEqual(view);
+  expect(viewOnDevice(id, client)).toEqual(view);
 }
 
 async function play(minutesAhead, steps, tally) {
@@ -68,7 +50,9 @@ async function play(minutesAhead, steps, tally) {
       });
       await world.settle();
 
-      const views = await Promise.all(people.map((person) => askServer(scene, person)));
+      const views = await Promise.all(
+        people.map(({ client }) => viewOnServer(world, scene.id, client)),
+      );
       const current = views.filter((view) => view && !view.meetup.endedAt);
       if (current.length === 0) scene.joined.clear();
       else expect(current.filter(({ me }) => me.role === 'host')).toHaveLength(1);
