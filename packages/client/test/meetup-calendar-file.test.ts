@@ -5,16 +5,21 @@ import { minutesAway } from '../../../tests/support/places';
 import { startWorld } from '../../../tests/support/start-world';
 import { calendarFileOf } from '../src/meetup-models';
 
+function eventsIn(text) {
+  const calendar = new ical.Component(ical.parse(text));
+  return calendar.getAllSubcomponents('vevent').map((each) => new ical.Event(each));
+}
+
 async function exported({ now, at, startsAt, ...plan }) {
   const world = await startWorld({ now });
   const mara = await world.addPerson('Mara', { at });
   const { id, code } = await gather(world, [mara], { ...plan, startsAt: Date.parse(startsAt) });
   const { text } = await calendarFileOf(mara.client, mara.client.meetups.get(id).meetup);
-  const events = new ical.Component(ical.parse(text)).getAllSubcomponents('vevent');
   return {
-    text,
+    world,
+    client: mara.client,
     lines: text.split('\r\n'),
-    events: events.map((each) => new ical.Event(each)),
+    events: eventsIn(text),
     link: `${world.url}/join/${code}`,
   };
 }
@@ -56,25 +61,41 @@ it("keeps people's text as text, on lines of at most 75 bytes", async () => {
   expect(lines.every((line) => line.isWellFormed())).toBe(true);
 });
 
-it('keeps a weekly plan at its local time across clock changes', async () => {
-  const { events } = await exported({
-    now: '2027-03-20T12:00Z',
-    startsAt: '2027-03-23T19:00Z',
-    timeZone: 'Europe/London',
-    repeatsWeekly: true,
-  });
-  const starts = events.flatMap((event) => {
-    const weeks = event.iterator();
-    return Array.from({ length: 60 }, () => weeks.next()?.toJSDate() ?? []).flat();
-  });
-  const inLondon = new Intl.DateTimeFormat('en-GB', {
-    timeZone: 'Europe/London',
+const TUESDAYS = { now: '2027-03-20T12:00Z', startsAt: '2027-03-23T19:00Z', repeatsWeekly: true };
+
+it.each([
+  ['Europe/London', 'Tue 19:00'],
+  ['Europe/Oslo', 'Tue 20:00'],
+  ['Australia/Sydney', 'Wed 06:00'],
+  ['Asia/Calcutta', 'Wed 00:30'],
+])('keeps a weekly plan in %s at %s across clock changes', async (timeZone, local) => {
+  const { events } = await exported({ ...TUESDAYS, timeZone });
+  const weeks = events[0].iterator();
+  const starts = Array.from({ length: 60 }, () => weeks.next()?.toJSDate() ?? []).flat();
+  const there = new Intl.DateTimeFormat('en-GB', {
+    timeZone,
     weekday: 'short',
-    hour: 'numeric',
-    minute: 'numeric',
+    hour: '2-digit',
+    minute: '2-digit',
   });
-  expect(starts[1].toISOString()).toBe('2027-03-30T18:00:00.000Z');
+  expect(events).toHaveLength(1);
   expect(new Set(starts.map(Number)).size).toBe(52);
-  expect(new Set(starts.map(inLondon.format))).toEqual(new Set(['Tue 19:00']));
-  expect(new Set(events.map(({ uid }) => uid)).size).toBe(3);
+  expect(new Set(starts.map(there.format))).toEqual(new Set([local]));
+});
+
+it('replaces a weekly plan when it is exported again in a later week', async () => {
+  const { world, client, events } = await exported({ ...TUESDAYS, timeZone: 'Europe/London' });
+  await world.advanceTo('2027-03-24T12:00Z');
+  const next = client.meetups.all().find(({ meetup }) => meetup.state === 'scheduled').meetup;
+  const later = eventsIn((await calendarFileOf(client, next)).text);
+
+  expect(later.map(({ uid }) => uid)).toEqual(events.map(({ uid }) => uid));
+  expect(later[0].sequence).toBeGreaterThan(events[0].sequence);
+  expect(later[0].startDate.toJSDate()).toEqual(new Date('2027-03-30T18:00Z'));
+});
+
+it('keeps two plans apart', async () => {
+  const plan = { startsAt: '2027-01-10T19:00Z' };
+  const [one, other] = [await exported(plan), await exported(plan)];
+  expect(one.events[0].uid).not.toBe(other.events[0].uid);
 });

@@ -1,11 +1,11 @@
 import {
-  aWeekAfter,
-  DAY,
+  APP_SCHEME,
   HOUR,
   type Instant,
   LIVE_BEFORE_START,
   type Meetup,
   MINUTE,
+  wallTimeAt,
 } from '@meetup-eta/core';
 import { nameOf, words } from '@meetup-eta/wording';
 import type { Client } from '../client';
@@ -23,6 +23,7 @@ export interface CalendarFile {
 /** Without a leave-by, the alarm rings as the meetup goes live. */
 export async function calendarFileOf(client: Client, meetup: Meetup): Promise<CalendarFile> {
   const { default: ical } = await import('ical.js');
+  const zone = meetup.repeatsWeekly ? await definitionOf(meetup.timeZone) : null;
   const now = client.now();
   const name = nameOf(meetup);
   const link = client.server.linkTo(meetup.code);
@@ -38,16 +39,25 @@ export async function calendarFileOf(client: Client, meetup: Meetup): Promise<Ca
   ];
   const description = [meetup.note, words.meetup.calendarLink(link)].filter(Boolean).join('\n\n');
 
-  const events = runsOf(meetup).map(({ startsAt, count }, index) => [
+  // A weekly rule in UTC would slip by an hour when the clocks change.
+  const time = (property: string, at: Instant): unknown[] =>
+    zone
+      ? [property, { tzid: zone.id }, 'date-time', onTheClocksOf(meetup.timeZone, at)]
+      : [property, {}, 'date-time', inUtc(at)];
+
+  const event = [
     'vevent',
     [
-      ['uid', {}, 'text', index === 0 ? meetup.id : `${meetup.id}-${index}`],
+      // Each week of a series has its own id but the same code, so a later export replaces this one.
+      ['uid', {}, 'text', `${meetup.code}@${APP_SCHEME}`],
       ['dtstamp', {}, 'date-time', inUtc(now)],
       // A later export must outrank an earlier one, or calendars keep the old time.
       ['sequence', {}, 'integer', Math.floor(now / MINUTE)],
-      ['dtstart', {}, 'date-time', inUtc(startsAt)],
-      ['dtend', {}, 'date-time', inUtc(startsAt + LENGTH)],
-      ...(count > 1 ? [['rrule', {}, 'recur', { freq: 'WEEKLY', count }]] : []),
+      time('dtstart', meetup.startsAt),
+      time('dtend', meetup.startsAt + LENGTH),
+      ...(meetup.repeatsWeekly
+        ? [['rrule', {}, 'recur', { freq: 'WEEKLY', count: WEEKS_EXPORTED }]]
+        : []),
       ['summary', {}, 'text', name],
       ['location', {}, 'text', placeOf(meetup)],
       ['geo', {}, 'float', [meetup.destLat, meetup.destLon].map((each) => each.toFixed(6))],
@@ -55,37 +65,31 @@ export async function calendarFileOf(client: Client, meetup: Meetup): Promise<Ca
       ['url', {}, 'uri', link],
     ],
     [['valarm', alarm, []]],
-  ]);
+  ];
   const header = [
     ['version', {}, 'text', '2.0'],
     ['prodid', {}, 'text', `-//${words.common.appName}//EN`],
   ];
   // The library does not count the space that starts a folded line.
   ical.foldLength = 74;
-  const text = ical.stringify(['vcalendar', header, events]);
+  const text = ical.stringify([
+    'vcalendar',
+    header,
+    zone ? [ical.parse(zone.text), event] : [event],
+  ]);
   return { name: words.meetup.calendarFileName, mimeType: 'text/calendar', text };
 }
 
-/**
- * A weekly rule in UTC would slip by an hour when the clocks change. So a weekly plan is written as
- * one repeating event for each stretch between changes.
- */
-function runsOf({
-  startsAt,
-  timeZone,
-  repeatsWeekly,
-}: Meetup): { startsAt: Instant; count: number }[] {
-  let run = { startsAt, count: 1 };
-  const runs = [run];
-  for (let week = 1, at = startsAt; repeatsWeekly && week < WEEKS_EXPORTED; week++) {
-    at = aWeekAfter(at, timeZone);
-    if (at === run.startsAt + run.count * 7 * DAY) run.count++;
-    else {
-      run = { startsAt: at, count: 1 };
-      runs.push(run);
-    }
-  }
-  return runs;
+/** A zone's VTIMEZONE, under the name that it goes by there. Null for a zone that has none. */
+async function definitionOf(zone: string): Promise<{ id: string; text: string } | null> {
+  const { tzlib_get_ical_block } = await import('timezones-ical-library');
+  const [text, parameter] = tzlib_get_ical_block(zone);
+  return text && parameter ? { id: parameter.replace('TZID=', ''), text } : null;
+}
+
+function onTheClocksOf(zone: string, at: Instant): string {
+  const { year, month, day, hour, minute } = wallTimeAt(at, zone);
+  return inUtc(Date.UTC(year, month - 1, day, hour, minute)).replace('Z', '');
 }
 
 function placeOf({ destName, destAddress }: Meetup): string {
