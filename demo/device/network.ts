@@ -13,6 +13,7 @@ export interface Exchange {
 /** Real HTTP and real sockets, with a switch for airplane mode and a record of all that passes. */
 export class SimulatedNetwork implements Network {
   readonly keepsCookies = false;
+  readonly seesRedirects = true;
   readonly traffic: Exchange[] = [];
   readonly sockets = new Set<NodeSocket>();
   requestsUnderWay = 0;

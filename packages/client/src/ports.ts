@@ -25,6 +25,8 @@ export interface Network {
   openSocket(url: string): WebSocket;
   /** Whether the server's HttpOnly cookie is kept, as it is in a browser. */
   keepsCookies: boolean;
+  /** Whether `fetch` tells where another site redirects to, which a browser hides. */
+  seesRedirects: boolean;
 }
 
 export interface Device {

@@ -16,6 +16,7 @@ export function createPorts(serverUrl: string): Ports {
       fetch: (input, init) => fetch(input, init),
       openSocket: (url) => new WebSocket(url),
       keepsCookies: false,
+      seesRedirects: true,
     },
     device,
     persist: (store) => persisterOf(serverUrl, store),

@@ -16,6 +16,7 @@ export function createPorts(_serverUrl: string): Ports {
       fetch: (input, init) => fetch(input, init),
       openSocket: (url) => new WebSocket(url),
       keepsCookies: true,
+      seesRedirects: false,
     },
     device,
     persist,

@@ -52,11 +52,6 @@ function placeOf({ geometry, properties }: z.output<typeof feature>): Place | nu
   return { name, address, lat, lon, category: osm_key ?? '', type: osm_value ?? '' };
 }
 
-/** A browser may not see where another site redirects to. */
-export function canOpenShortLinks(network: Network): boolean {
-  return !network.keepsCookies;
-}
-
 /** Where a short link leads. The redirect is not followed, so only the link's own host hears of it. */
 export async function expandShortLink(network: Network, link: URL): Promise<string> {
   const request = network.fetch(link.href, { ...ANONYMOUS, redirect: 'manual' });

@@ -2,7 +2,7 @@ import { type Cancel, systemClock } from '@meetup-eta/core';
 import { kindOf, type LookUp, lookUp, placesIn } from '@meetup-eta/travel/places';
 import type { Client } from '../client';
 import type { OnlineSearch, SearchState, ShortLink, Suggestion } from './finder-state';
-import { askPhoton, canOpenShortLinks, expandShortLink } from './outside';
+import { askPhoton, expandShortLink } from './outside';
 import type { PlaceLibrary } from './place-library';
 import { suggestionOf } from './suggestion';
 
@@ -133,7 +133,7 @@ export class TextSearch {
 
   #shortLink(): URL | null {
     const { found } = this.#answer;
-    const canOpen = canOpenShortLinks(this.client.ports.network);
+    const canOpen = this.client.ports.network.seesRedirects;
     return (canOpen && found?.kind === 'problem' && found.shortLink) || null;
   }
 }

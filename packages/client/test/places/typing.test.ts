@@ -86,7 +86,7 @@ describe('typing and pasting', () => {
     await finder.openShortLink();
     expect(finder.state.search.shortLink.status).toBe('failed');
 
-    device.network.keepsCookies = true;
+    device.network.seesRedirects = false;
     expect((await type(finder, 'https://maps.app.goo.gl/AbC')).shortLink).toBeNull();
   });
 });
