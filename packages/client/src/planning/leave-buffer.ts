@@ -1,9 +1,9 @@
+import { minutesIn } from '../meetup-models/travel-minutes';
 import { LEAVE_BUFFER_MINUTES } from '../storage/preferences';
 
 /** Typed minutes, or null unless they are a whole number within the limits. */
 export function readLeaveBuffer(typed: string): number | null {
-  const digits = typed.normalize('NFKC').trim();
-  const minutes = /^\d+$/.test(digits) ? Number(digits) : Number.NaN;
+  const minutes = minutesIn(typed);
   return minutes >= LEAVE_BUFFER_MINUTES.min && minutes <= LEAVE_BUFFER_MINUTES.max
     ? minutes
     : null;
