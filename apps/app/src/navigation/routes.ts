@@ -10,7 +10,8 @@ export type DrawerRoutes = {
 
 export type StackRoutes = {
   Drawer: NavigatorScreenParams<DrawerRoutes> | undefined;
-  Create: { planAgainFrom?: MeetupId } | undefined;
+  /** `on` is a day, as in 2027-01-12. */
+  Create: { planAgainFrom?: MeetupId; on?: string } | undefined;
   Edit: { meetupId: MeetupId };
   Share: { meetupId: MeetupId };
   Join: { code?: string } | undefined;
