@@ -69,6 +69,11 @@ export class PlaceFinder {
     return this.#library.load();
   }
 
+  /** Tries again what failed to load, and keeps what was typed. */
+  loadAgain(): Promise<void> {
+    return this.#library.load();
+  }
+
   setQuery(text: string): void {
     this.#search.setQuery(text);
   }
