@@ -3,7 +3,7 @@ import { VectorTile } from '@mapbox/vector-tile';
 import { PbfReader } from 'pbf';
 import { describe, expect, it } from 'vitest';
 import { installTown, NOODLE_BAR } from '../../../../demo/town';
-import { Sketch } from '../../../../demo/town/sketch';
+import { Sketch, spotAt } from '../../../../demo/town/sketch';
 import { polygonsFrom } from '../../src/regions/map/polygons';
 import { openWorkshop } from './workshop';
 
@@ -59,6 +59,29 @@ describe("the server's map", () => {
       expect(propertiesOf(roads)).toContainEqual({ class: 'minor', name });
     }
     expect((await mapAt(regions, 14, NOODLE_BAR)).roads).toHaveLength(2);
+  });
+
+  it('fills the sea beside a coastline, also in tiles that hold nothing else', async () => {
+    const workshop = openWorkshop();
+    const sketch = new Sketch(NOODLE_BAR);
+    sketch.line(
+      [
+        [0, 0],
+        [0, 500],
+      ],
+      { highway: 'residential' },
+    );
+    sketch.line(
+      [
+        [100, -3000],
+        [100, 3000],
+      ],
+      { natural: 'coastline' },
+    );
+    await workshop.add('Shore', sketch.elements());
+    const regions = workshop.open();
+    expect(Object.keys(await mapAt(regions, 14, spotAt(NOODLE_BAR, [4000, 0])))).toEqual(['water']);
+    expect(await mapAt(regions, 14, spotAt(NOODLE_BAR, [-4000, 0]))).toBeNull();
   });
 
   it('makes a lake with an island, and a pond on it, from lines in any order and direction', () => {

@@ -2,8 +2,9 @@ import { setImmediate } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { type Bounds, boundsAround, unite } from '../bounds';
 import { cutTile, type Shape, type Tile, tileBounds } from './cut-tile';
-import { isArea, type Line, lookOf, type Tags, ZOOM } from './map-layers';
+import { COAST, isArea, type Line, lookOf, SEA, type Tags, ZOOM } from './map-layers';
 import { polygonsFrom } from './polygons';
+import { Sea } from './sea';
 
 /** An area shows from the zoom at which it is this many times narrower than a tile. */
 const SMALLEST_AREA = 64;
@@ -18,6 +19,7 @@ export class MapBuilder {
   roadBounds: Bounds | null = null;
   private readonly db: Database.Database;
   private readonly insertShape: Database.Statement;
+  private readonly sea: Sea;
 
   constructor(file: string) {
     this.db = new Database(file);
@@ -28,6 +30,10 @@ export class MapBuilder {
         USING rtree (id, west, east, south, north, minZoom, maxZoom, +shape);
       BEGIN;`);
     this.insertShape = this.db.prepare('INSERT INTO shapes VALUES (NULL, ?, ?, ?, ?, ?, ?, ?)');
+    const findStreet = this.db.prepare<Bounds>(`
+      SELECT 1 FROM shapes WHERE west >= ? AND south >= ? AND east <= ? AND north <= ?
+        AND shape ->> '$.look.class' = 'minor' LIMIT 1`);
+    this.sea = new Sea(this.db, (box) => findStreet.get(...box) !== undefined);
   }
 
   wants(tags: Tags): boolean {
@@ -45,13 +51,16 @@ export class MapBuilder {
       const span = Math.max(east - west, north - south);
       const visibleFrom = isArea(look) ? Math.ceil(Math.log2(360 / SMALLEST_AREA / span)) : 0;
       const minZoom = Math.min(Math.max(look.minZoom, visibleFrom), ZOOM.max);
-      const shape: Shape = { look, name, lines: part };
-      this.insertShape.run(west, east, south, north, minZoom, ZOOM.max, JSON.stringify(shape));
+      this.store({ look, name, lines: part }, bounds, minZoom);
+      if (look === COAST) this.sea.addCoast(part.flat());
       if (tags.highway) this.roadBounds = unite([bounds, this.roadBounds ?? bounds]);
     }
   }
 
   async cutTiles(onProgress: (fraction: number) => void): Promise<void> {
+    for (const lines of this.roadBounds ? this.sea.polygonsAround(this.roadBounds) : []) {
+      this.store({ look: SEA, lines }, boundsAround(lines.flat()), SEA.minZoom);
+    }
     const tiles = [...this.tilesWithShapes()];
     const select = this.db
       .prepare<object, string>(`SELECT shape FROM shapes WHERE ${IN_TILE} AND minZoom <= :z`)
@@ -69,6 +78,10 @@ export class MapBuilder {
 
   close(): void {
     this.db.close();
+  }
+
+  private store(shape: Shape, [west, south, east, north]: Bounds, minZoom: number): void {
+    this.insertShape.run(west, east, south, north, minZoom, ZOOM.max, JSON.stringify(shape));
   }
 
   private *tilesWithShapes(): Generator<Tile> {

@@ -18,6 +18,9 @@ const waterway = (kind: string, minZoom: number): Look => ({
   minZoom,
 });
 
+export const COAST = waterway('coast', 8);
+export const SEA: Look = { layer: 'water', minZoom: 8 };
+
 /** The first row that matches counts. */
 const LOOKS: [key: string, values: RegExp, look: Look][] = [
   ['highway', /^(motorway|trunk)(_link)?$/, road('motorway', 8)],
@@ -27,7 +30,7 @@ const LOOKS: [key: string, values: RegExp, look: Look][] = [
   ['highway', /^(service|track)$/, road('service', 14)],
   ['highway', /^(footway|path|cycleway|steps|bridleway)$/, road('path', 14)],
   ['railway', /^(rail|light_rail|narrow_gauge)$/, road('rail', 12)],
-  ['natural', /^coastline$/, waterway('coast', 8)],
+  ['natural', /^coastline$/, COAST],
   ['waterway', /^(river|canal)$/, waterway('river', 10)],
   ['waterway', /^stream$/, waterway('stream', 14)],
   ['natural', /^water$/, { layer: 'water', minZoom: 8 }],

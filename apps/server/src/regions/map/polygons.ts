@@ -42,17 +42,18 @@ function joinRings(lines: Line[]): Line[] {
 
 const headOf = (line: Line): string => String(line[0]);
 const tailOf = (line: Line): string => String(line.at(-1));
-const isClosed = (line: Line): boolean => headOf(line) === tailOf(line);
+export const isClosed = (line: Line): boolean => headOf(line) === tailOf(line);
 
 function encloses(outline: Line, ring: Line): boolean {
   return isPointInPolygon(ring[0] as Line[number], outline);
 }
 
-/** In square degrees, doubled: good for comparing and nothing else. */
-function areaOf(ring: Line): number {
-  const sum = ring.reduce((total, [lon, lat], index) => {
+const areaOf = (ring: Line): number => Math.abs(signedAreaOf(ring));
+
+/** In square degrees, doubled: good for comparing and nothing else. Negative if clockwise. */
+export function signedAreaOf(ring: Line): number {
+  return ring.reduce((total, [lon, lat], index) => {
     const [lastLon, lastLat] = ring.at(index - 1) as Line[number];
-    return total + (lon - lastLon) * (lat + lastLat);
+    return total + (lastLon - lon) * (lat + lastLat);
   }, 0);
-  return Math.abs(sum);
 }
