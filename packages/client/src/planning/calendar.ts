@@ -1,8 +1,8 @@
-import { isOver, type Meetup, type MeetupId, wallTimeAt } from '@meetup-eta/core';
+import { isOver, type Meetup, type MeetupId, PLAN_AHEAD, wallTimeAt } from '@meetup-eta/core';
 import { type Formats, format, words } from '@meetup-eta/wording';
 import type { Client } from '../client';
 import { planModel } from '../models/plan';
-import { type Day, daysAfter, midnightOf } from './day';
+import { type Day, daysAfter, midnightOf, spellDay } from './day';
 
 export interface CalendarDay {
   day: Day;
@@ -33,8 +33,10 @@ export interface CalendarModel {
   /** What turning the page selects: the month's first plan, else today, else its first day. */
   previousMonth: Day;
   nextMonth: Day;
-  selected: { title: string; isToday: boolean; plans: CalendarPlan[] };
+  selected: { day: Day; title: string; isToday: boolean; plans: CalendarPlan[] };
   nextPlan: { day: Day; when: string } | null;
+  /** `on` is the selected day, unless that is past or too far off to plan for. */
+  create: { label: string; on?: string };
 }
 
 /**
@@ -64,6 +66,7 @@ export function calendarModel(
   const first = firstOf(selected);
   const blanks = (new Date(midnightOf(first)).getUTCDay() - firstWeekday + 7) % 7;
   const next = planned.find(({ day }) => midnightOf(day) > midnightOf(selected));
+  const ahead = midnightOf(selected) - midnightOf(today);
 
   return {
     month: format('month', midnightOf(first), inUtc),
@@ -87,6 +90,7 @@ export function calendarModel(
     previousMonth: landingIn(daysAfter(first, -1)),
     nextMonth: landingIn(daysAfter(first, 31)),
     selected: {
+      day: selected,
       title: format('day', midnightOf(selected), inUtc),
       isToday: isSameDay(selected, today),
       plans: plansOn(selected).map((meetup) => calendarPlan(meetup, formats)),
@@ -97,6 +101,13 @@ export function calendarModel(
           when: format('day', next.meetup.startsAt, formats),
         }
       : null,
+    create:
+      ahead >= 0 && ahead < PLAN_AHEAD.max
+        ? {
+            label: words.calendar.createOn(format('date', midnightOf(selected), inUtc)),
+            on: spellDay(selected),
+          }
+        : { label: words.calendar.create },
   };
 }
 

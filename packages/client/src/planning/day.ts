@@ -13,6 +13,16 @@ export function dayAt(utc: Instant): Day {
   return { year: date.getUTCFullYear(), month: date.getUTCMonth() + 1, day: date.getUTCDate() };
 }
 
+/** 2027-01-12, as it stands in an address. */
+export function spellDay(day: Day): string {
+  return new Date(midnightOf(day)).toISOString().slice(0, 10);
+}
+
+export function readDay(text = ''): Day | null {
+  const midnight = Date.parse(text);
+  return /^\d{4}-\d\d-\d\d$/.test(text) && !Number.isNaN(midnight) ? dayAt(midnight) : null;
+}
+
 export function daysAfter(day: Day, count: number): Day {
   return dayAt(midnightOf(day) + count * DAY);
 }

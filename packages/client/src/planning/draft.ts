@@ -2,17 +2,20 @@ import {
   aWeekAfter,
   DAY,
   destinationOf,
+  HOUR,
   type Instant,
   instantOf,
   isSamePlace,
   isTimeZone,
   LIVE_BEFORE_START,
   type Meetup,
+  PLAN_AHEAD,
   problemWithStart,
   type WallTime,
   wallTimeAt,
 } from '@meetup-eta/core';
 import lookUpZone from '@photostructure/tz-lookup';
+import type { Day } from './day';
 import type { PickedPlace } from './picked-place';
 
 /** What the Create and Edit form holds, as it was typed. */
@@ -34,6 +37,18 @@ export function newDraft(place: PickedPlace, now: Instant): Draft {
   const timeZone = usable(lookUpZone(place.lat, place.lon));
   const start = nextEvening(now, timeZone);
   return { place, timeZone, title: '', note: '', mode: 'now', start, repeatsWeekly: false };
+}
+
+/** A plan for that day's evening or, once that is too near, for the next full hour that is not. */
+export function draftOn(day: Day, place: PickedPlace, now: Instant): Draft {
+  const draft: Draft = {
+    ...newDraft(place, now),
+    mode: 'scheduled',
+    start: { ...day, ...EVENING },
+  };
+  if (problemWithStart(startOf(draft), now) !== 'too_soon') return draft;
+  const soonest = wallTimeAt(now + PLAN_AHEAD.min + HOUR, draft.timeZone);
+  return { ...draft, start: { ...soonest, minute: 0 } };
 }
 
 /** A meetup as it stands, to be edited. */

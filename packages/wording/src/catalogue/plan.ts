@@ -71,6 +71,7 @@ export const picker = {
   placeName: 'Place name',
   exactSpot: 'Exact spot',
   useSpot: 'Use this spot',
+  discardSpot: 'Discard this spot?',
   unnamedSpot: 'Meeting point',
   near: (town: string) => `Near ${town}`,
   online: {
@@ -175,7 +176,8 @@ export const calendar = {
   day: (day: string, planCount: number) =>
     planCount === 0 ? day : `${day}, ${planCount === 1 ? '1 plan' : `${planCount} plans`}`,
   nothingPlanned: 'Nothing planned',
-  live: (time: string) => `${time} · Live now`,
+  live: 'Live now',
   nextPlan: 'Next plan',
   create: 'Plan a meetup',
+  createOn: (date: string) => `Plan for ${date}`,
 } as const;

@@ -4,7 +4,7 @@ export const settings = {
   profileSaved: 'Saved',
   leaveBy: {
     buffer: 'Leave-by buffer',
-    explained: 'In minutes, added to your travel time.',
+    explained: 'Minutes to spare. Every leave-by time comes that much earlier.',
     less: 'One minute less',
     more: 'One minute more',
     outOfRange: (min: number, max: number) => `Enter a whole number from ${min} to ${max}.`,

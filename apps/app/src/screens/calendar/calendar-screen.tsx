@@ -5,9 +5,10 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useModel } from '../../client-context';
+import { recoverFocus } from '../../navigation/recover-focus';
 import { Button } from '../../ui/button';
 import { ListCard, Section } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
@@ -25,15 +26,17 @@ export function CalendarScreen(): ReactElement {
   const model = useModel((client) =>
     calendarModel(client, chosen, firstWeekday(client.formats().locale)),
   );
-  const { selected, nextPlan } = model;
+  const { selected, nextPlan, create } = model;
+  // "Today" and "Next plan" go when they are pressed.
+  useEffect(recoverFocus, [chosen]);
 
   return (
     <Screen
-      actions={
-        <IconButton
+      footer={
+        <Button
           icon={Plus}
-          label={words.calendar.create}
-          onPress={() => navigation.navigate('Create')}
+          label={create.label}
+          onPress={() => navigation.navigate('Create', create.on ? { on: create.on } : undefined)}
         />
       }
     >

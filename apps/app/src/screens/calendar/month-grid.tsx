@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native';
 import { Radio } from '../../ui/radio';
 import { Text } from '../../ui/text';
 import { type ColorName, radius, size, space, themedStyles, typography } from '../../ui/theme';
+import { dayKeys } from './day-keys';
 
 const MAX_DOTS = 3;
 // Just under a seventh, or rounding would push the last column onto the next line.
@@ -25,7 +26,12 @@ export function MonthGrid({ model, onSelect }: MonthGridProps): ReactElement {
           </Text>
         ))}
       </View>
-      <View role="radiogroup" aria-label={model.month} style={styles.row}>
+      <View
+        role="radiogroup"
+        aria-label={model.month}
+        style={styles.row}
+        {...dayKeys(model, onSelect)}
+      >
         <View style={{ width: `${model.blanks * COLUMN}%` }} />
         {model.days.map((cell) => (
           <DayCell key={cell.day.day} cell={cell} onPress={() => onSelect(cell.day)} />

@@ -1,6 +1,2 @@
-import type { Cancel } from '@meetup-eta/core';
-
 /** A phone gives an app no say in being closed. */
-export function askBeforeUnload(): Cancel {
-  return () => {};
-}
+export function useAskBeforeUnload(_hasUnsaved: boolean): void {}

@@ -1,5 +1,12 @@
 import { newMeetupId } from '@meetup-eta/client';
-import { createFrom, draftAgain, newDraft } from '@meetup-eta/client/planning';
+import {
+  createFrom,
+  draftAgain,
+  draftOn,
+  newDraft,
+  type PickedPlace,
+  readDay,
+} from '@meetup-eta/client/planning';
 import { type ReactElement, useState } from 'react';
 import { useClient } from '../../client-context';
 import type { ScreenProps } from '../../navigation/routes';
@@ -16,9 +23,12 @@ export function CreateScreen({ navigation, route }: ScreenProps<'Create'>): Reac
     return past && draftAgain(past.meetup, client.now());
   });
 
-  if (!initial) {
-    return <DestinationPicker onPick={(place) => setInitial(newDraft(place, client.now()))} />;
+  function begin(place: PickedPlace): void {
+    const day = readDay(route.params?.on);
+    setInitial(day ? draftOn(day, place, client.now()) : newDraft(place, client.now()));
   }
+
+  if (!initial) return <DestinationPicker onPick={begin} />;
   return (
     <PlanForm
       initial={initial}

@@ -2,6 +2,7 @@ import { words } from '@meetup-eta/wording';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { ConfirmSheet } from '../../ui/sheet';
+import { useAskBeforeUnload } from './ask-before-unload';
 
 interface LeaveGuardProps {
   /** What to ask before leaving, or null while there is nothing to lose. */
@@ -15,6 +16,7 @@ export function LeaveGuard({ question, onLeave }: LeaveGuardProps): ReactElement
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<{ leave: () => void } | null>(null);
 
+  useAskBeforeUnload(question !== null);
   usePreventRemove(question !== null || onLeave !== undefined, ({ data }) => {
     const leave = onLeave ?? (() => navigation.dispatch(data.action));
     if (question) setHeldBack({ leave });

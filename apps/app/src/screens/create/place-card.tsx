@@ -9,6 +9,7 @@ import { Button, ButtonRow, grow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Text } from '../../ui/text';
 import { space } from '../../ui/theme';
+import { FavoriteButton } from '../picker/place-row';
 
 interface PlaceCardProps {
   place: PickedPlace;
@@ -21,14 +22,19 @@ export function PlaceCard({ place, onChange, onPin }: PlaceCardProps): ReactElem
   const isTown = place.kind === 'town';
   return (
     <Card tone="accent" style={styles.card}>
-      <View style={styles.names}>
-        <Text variant="label" color="accent">
-          {words.plan.where}
-        </Text>
-        <Text variant="heading" heading={2}>
-          {place.name}
-        </Text>
-        {place.address ? <Text variant="caption">{place.address}</Text> : null}
+      <View style={styles.top}>
+        <View style={styles.names}>
+          <Text variant="label" color="accent">
+            {words.plan.where}
+          </Text>
+          <Text variant="heading" heading={2}>
+            {place.name}
+          </Text>
+          {place.address ? <Text variant="caption">{place.address}</Text> : null}
+        </View>
+        <View style={styles.star}>
+          <FavoriteButton place={place} />
+        </View>
       </View>
       {isTown && (
         <Text variant="caption">{hasMap ? words.plan.pinTheSpot : words.plan.findTheSpot}</Text>
@@ -58,4 +64,9 @@ export function PlaceCard({ place, onChange, onPin }: PlaceCardProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.md }, names: { gap: 2 } });
+const styles = StyleSheet.create({
+  card: { gap: space.md },
+  top: { flexDirection: 'row', alignItems: 'flex-start' },
+  names: { flex: 1, gap: 2 },
+  star: { marginTop: -space.md, marginRight: -space.md },
+});

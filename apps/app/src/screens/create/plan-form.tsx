@@ -8,10 +8,11 @@ import {
 import type { Meetup } from '@meetup-eta/core';
 import { words } from '@meetup-eta/wording';
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { recoverFocus } from '../../navigation/recover-focus';
 import { useAction } from '../../use-action';
 import { PinStep } from '../map/pin-step';
 import { DestinationPicker } from '../picker/destination-picker';
-import { askBeforeUnload } from './ask-before-unload';
+import { useAskBeforeUnload } from './ask-before-unload';
 import { DetailsStep } from './details-step';
 import { LeaveGuard } from './leave-guard';
 
@@ -36,7 +37,9 @@ export function PlanForm({ initial, editing, onSubmit, onDone }: PlanFormProps):
   // A pasted or pinned spot took typing too, though it came before the form.
   const hasUnsaved = !isSaved && (hasChanged(initial, draft) || initial.place.kind === 'spot');
 
-  useEffect(() => (hasUnsaved ? askBeforeUnload() : undefined), [hasUnsaved]);
+  // Also while another step, with a guard of its own, hides the form.
+  useAskBeforeUnload(hasUnsaved);
+  useEffect(recoverFocus, [step]);
 
   // After a render, so that the guard has stood down.
   const leave = useEffectEvent(onDone);

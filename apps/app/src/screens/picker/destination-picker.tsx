@@ -3,9 +3,10 @@ import { words } from '@meetup-eta/wording';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { useModel } from '../../client-context';
+import { recoverFocus } from '../../navigation/recover-focus';
 import { Banner } from '../../ui/banner';
 import { ListCard } from '../../ui/card';
 import { IconButton } from '../../ui/icon-button';
@@ -38,9 +39,16 @@ export function DestinationPicker({ onPick, onBack }: DestinationPickerProps): R
   const mapView = useModel(openingView);
   const [tab, setTab] = useState<'saved' | 'nearby'>('saved');
   const [opened, open] = useState<'map' | 'areas' | null>(null);
+  const [spotName, setSpotName] = useState<string | null>(null);
   const close = (): void => open(null);
 
   useLayoutEffect(() => void finder.open(), [finder]);
+  useEffect(recoverFocus, [opened]);
+
+  function setQuery(text: string): void {
+    if (text === '') setSpotName(null);
+    finder.setQuery(text);
+  }
 
   if (opened === 'map' && mapView) return <PinStep view={mapView} onPick={onPick} onBack={close} />;
 
@@ -51,18 +59,24 @@ export function DestinationPicker({ onPick, onBack }: DestinationPickerProps): R
 
   return (
     <Screen title={words.picker.title}>
-      <SearchField query={search.query} onChange={(text) => finder.setQuery(text)} />
+      <SearchField query={search.query} onChange={setQuery} />
       {bundled === 'unavailable' && (
         <Banner
           tone="warning"
           icon={SearchX}
           title={words.picker.unavailable}
           message={words.picker.unavailableExplained}
+          action={{ label: words.common.tryAgain, onPress: () => finder.loadAgain() }}
         />
       )}
       {isTyping ? (
         <>
-          <SearchResults onPick={onPick} otherWays={{ pinRow, areasRow }} />
+          <SearchResults
+            spotName={spotName}
+            onSpotName={setSpotName}
+            onPick={onPick}
+            otherWays={{ pinRow, areasRow }}
+          />
           {bundled === 'unavailable' && !search.isPasted && <SavedLists onPick={onPick} />}
         </>
       ) : (
@@ -87,7 +101,7 @@ export function DestinationPicker({ onPick, onBack }: DestinationPickerProps): R
       )}
       {!search.isPasted && !search.problem && <PlaceCredits />}
       {opened === 'areas' && <AreasSheet onClose={close} />}
-      {onBack && <LeaveGuard question={null} onLeave={onBack} />}
+      <LeaveGuard question={spotName?.trim() ? words.picker.discardSpot : null} onLeave={onBack} />
     </Screen>
   );
 }

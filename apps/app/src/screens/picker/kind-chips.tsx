@@ -1,7 +1,7 @@
 import type { NearbyKind } from '@meetup-eta/client/places';
 import { words } from '@meetup-eta/wording';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Icon } from '../../ui/icon';
 import { Radio } from '../../ui/radio';
 import { Text } from '../../ui/text';
@@ -18,34 +18,38 @@ interface KindChipsProps {
 export function KindChips({ kinds, value, onChange }: KindChipsProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label={words.picker.nearby.category} style={styles.chips}>
-      {[null, ...kinds].map((kind) => {
-        const checked = kind === value;
-        const label = words.picker.nearby.kinds[kind ?? 'all'];
-        const ink = checked ? 'accent' : 'text';
-        return (
-          <Radio
-            key={label}
-            label={label}
-            checked={checked}
-            onPress={() => onChange(kind)}
-            style={styles.target}
-          >
-            <View style={[styles.chip, checked && styles.checked]}>
-              {kind && <Icon glyph={KIND_ICONS[kind]} size={16} color={ink} />}
-              <Text variant="label" color={ink}>
-                {label}
-              </Text>
-            </View>
-          </Radio>
-        );
-      })}
-    </View>
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" style={styles.strip}>
+      <View role="radiogroup" aria-label={words.picker.nearby.category} style={styles.chips}>
+        {[null, ...kinds].map((kind) => {
+          const checked = kind === value;
+          const label = words.picker.nearby.kinds[kind ?? 'all'];
+          const ink = checked ? 'accent' : 'text';
+          return (
+            <Radio
+              key={label}
+              label={label}
+              checked={checked}
+              onPress={() => onChange(kind)}
+              style={styles.target}
+            >
+              <View style={[styles.chip, checked && styles.checked]}>
+                {kind && <Icon glyph={KIND_ICONS[kind]} size={16} color={ink} />}
+                <Text variant="label" color={ink}>
+                  {label}
+                </Text>
+              </View>
+            </Radio>
+          );
+        })}
+      </View>
+    </ScrollView>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6, marginVertical: -space.xs },
+  // It runs under the gutters, so that a chip cut by the edge shows that there are more.
+  strip: { flexGrow: 0, marginHorizontal: -space.xl, marginVertical: -space.sm },
+  chips: { flexDirection: 'row', gap: 6, paddingHorizontal: space.xl, paddingVertical: space.xs },
   target: { minHeight: size.target, justifyContent: 'center', borderRadius: radius.round },
   chip: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { coordinatesOf, namedSpot, suggestedName } from '@meetup-eta/client/plan
 import { words } from '@meetup-eta/wording';
 import Link from 'lucide-react-native/icons/link';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { announce } from '../../platform/announce';
 import { Banner } from '../../ui/banner';
@@ -15,9 +15,19 @@ import type { PickingProps } from './picking';
 import { PlaceNameField } from './place-name-field';
 import { useFinder } from './use-finder';
 
+/** Kept by the picker, so that it outlasts a correction to what was pasted. */
+export interface SpotNameProps {
+  /** Null until something is typed. */
+  spotName: string | null;
+  onSpotName: (name: string) => void;
+}
+
 /** The one spot that pasted text points at, to be given a name that friends will know. */
-export function PastedSpot({ spot, onPick }: PickingProps & { spot: Suggestion }): ReactElement {
-  const [name, setName] = useState(suggestedName(spot));
+export function PastedSpot(
+  props: PickingProps & SpotNameProps & { spot: Suggestion },
+): ReactElement {
+  const { spot, spotName, onSpotName, onPick } = props;
+  const name = spotName ?? suggestedName(spot);
   const use = (): void => {
     const place = namedSpot(spot, name, spot.address);
     if (place) onPick(place);
@@ -30,7 +40,7 @@ export function PastedSpot({ spot, onPick }: PickingProps & { spot: Suggestion }
         </Text>
         <Text variant="heading">{coordinatesOf(spot)}</Text>
       </View>
-      <PlaceNameField value={name} onChangeText={setName} onSubmitEditing={use} />
+      <PlaceNameField value={name} onChangeText={onSpotName} onSubmitEditing={use} />
       <Button label={words.picker.useSpot} onPress={use} />
     </Card>
   );

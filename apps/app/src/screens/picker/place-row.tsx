@@ -71,7 +71,7 @@ export function PlaceRow({ place, distance, onPick }: PlaceRowProps): ReactEleme
   );
 }
 
-function FavoriteButton({ place }: { place: PickedPlace }): ReactElement {
+export function FavoriteButton({ place }: { place: PickedPlace }): ReactElement {
   const { savedPlaces } = useClient();
   const isFavorite = useModel(() => savedPlaces.isFavorite(place));
   const colors = useColors();

@@ -5,7 +5,7 @@ import { ListCard, Section } from '../../ui/card';
 import { LoadingState } from '../../ui/states';
 import { OnlineOffer, OnlineResults } from './online-search';
 import { PasteRow } from './other-ways';
-import { PastedSpot, PasteTrouble } from './pasted';
+import { PastedSpot, PasteTrouble, type SpotNameProps } from './pasted';
 import type { PickingProps } from './picking';
 import { PlaceList } from './place-row';
 import { useFinder } from './use-finder';
@@ -13,11 +13,11 @@ import { useFinder } from './use-finder';
 /** When no venue matches, only this many rows come before the other ways to find one. */
 const LEADING_GUESSES = 3;
 
-interface SearchResultsProps extends PickingProps {
+interface SearchResultsProps extends PickingProps, SpotNameProps {
   otherWays: { pinRow: ReactNode; areasRow: ReactNode };
 }
 
-export function SearchResults({ onPick, otherWays }: SearchResultsProps): ReactElement {
+export function SearchResults({ onPick, otherWays, ...naming }: SearchResultsProps): ReactElement {
   const [, { search }] = useFinder();
   const { status, results, isPasted, problem, noVenueMatches, online } = search;
   const [first] = results;
@@ -30,7 +30,7 @@ export function SearchResults({ onPick, otherWays }: SearchResultsProps): ReactE
   if (isPasted && first) {
     // A short plus code gives several where its town has namesakes.
     if (results.length > 1) return <PlaceList places={results} onPick={onPick} />;
-    return <PastedSpot key={first.key} spot={first} onPick={onPick} />;
+    return <PastedSpot spot={first} onPick={onPick} {...naming} />;
   }
   if (status !== 'done' && !first && !noVenueMatches) {
     return <LoadingState label={words.picker.searching} />;

@@ -1,6 +1,7 @@
 import { words } from '@meetup-eta/wording';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { recoverFocus } from '../../navigation/recover-focus';
 import { FailureBanner } from '../../ui/banner';
 import { Button, ButtonRow, grow } from '../../ui/button';
 import { Card } from '../../ui/card';
@@ -21,6 +22,8 @@ export function InlineEditor({
   onCancel,
   children,
 }: InlineEditorProps): ReactElement {
+  // Closing takes the focused button with it.
+  useEffect(() => recoverFocus, []);
   return (
     <Card style={styles.card}>
       {children}

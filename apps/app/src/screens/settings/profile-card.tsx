@@ -8,6 +8,7 @@ import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { ProfileFields, useProfileForm } from '../../ui/profile-fields';
 import { useAction } from '../../use-action';
+import { useAskBeforeUnload } from '../create/ask-before-unload';
 import { InlineEditor } from './inline-editor';
 
 export function ProfileCard(): ReactElement | null {
@@ -39,6 +40,7 @@ function ProfileEditor(props: { profile: Profile; onClose: () => void }): ReactE
     showToast(words.settings.profileSaved, 'done');
     props.onClose();
   });
+  useAskBeforeUnload(form.nameField.value !== props.profile.displayName);
   const nameField = { ...form.nameField, autoFocus: true, onSubmitEditing: () => save.run() };
   return (
     <InlineEditor saveLabel={words.common.save} save={save} onCancel={props.onClose}>

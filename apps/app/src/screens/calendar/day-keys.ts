@@ -1,0 +1,7 @@
+import type { CalendarModel, Day } from '@meetup-eta/client/planning';
+import type { ViewProps } from 'react-native';
+
+/** On a phone, the system moves a keyboard's focus from day to day. */
+export function dayKeys(_model: CalendarModel, _onSelect: (day: Day) => void): ViewProps {
+  return {};
+}
