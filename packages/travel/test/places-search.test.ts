@@ -46,6 +46,14 @@ const indexes = [indexOf(PLACES)];
 const find = (text) => placesIn(lookUp(indexes, text));
 
 describe('search', () => {
+  it('prefers, for a half-typed name, the spacing that was typed and then the commoner name', () => {
+    const streets = ['Santa Rita', "Sant' Anna", 'Triq il-Qadi', 'Triq il-Qala', 'Triq il-Qala'];
+    const index = indexOf(streets.map((name) => place(name, '', 'highway=residential')));
+    const first = (text) => placesIn(lookUp([index], text))[0].name;
+    expect(first("sant' a")).toBe("Sant' Anna");
+    expect(first('triq il-qa')).toBe('Triq il-Qala');
+  });
+
   it.each([
     ['HARBOR  noodle', 'Harbor Noodle Bar'],
     ['noodle harb', 'Harbor Noodle Bar'],

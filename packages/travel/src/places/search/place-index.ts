@@ -9,6 +9,8 @@ const PENALTY = {
   scattered: 2.5,
   wordNotTyped: 0.4,
   letterNotTyped: 0.2,
+  /** "Sant' A" is likelier to go on as "Sant' Anna" than to be "Santa" with a stray space. */
+  otherSpacing: 1.5,
   wordInAddress: 0.5,
   alias: 0.5,
   filler: 1,
@@ -25,6 +27,8 @@ export type OnMatch = (place: Place, cost: number) => void;
 /** One of the names that a place goes by. */
 interface Label {
   place: Place;
+  /** Its words, with a space between them. */
+  text: string;
   wordCount: number;
   letterCount: number;
   penalty: number;
@@ -81,7 +85,13 @@ export class PlaceIndex {
     if (words.length === 0) return;
     const letters = words.join('');
     const id = this.#labels.length;
-    this.#labels.push({ place, wordCount: words.length, letterCount: letters.length, penalty });
+    this.#labels.push({
+      place,
+      text: words.join(' '),
+      wordCount: words.length,
+      letterCount: letters.length,
+      penalty,
+    });
     this.#wholeNames.idsOf(letters).push(id);
     for (const word of words) {
       this.#nameWords.idsOf(word).push(id);
@@ -93,11 +103,16 @@ export class PlaceIndex {
   /** Reports each place that has all the words, in no order and perhaps more than once. */
   match(words: string[], onMatch: OnMatch): void {
     const letters = words.join('');
+    const spaced = words.join(' ');
     this.#wholeNames.match(letters, (ids, cost) => {
+      const isCutShort = cost === COST.cutShort;
+      // A name that many places share is that much likelier to be the one half typed.
+      const base = cost - COST.exact - (isCutShort ? PENALTY.obscurity * Math.log(ids.length) : 0);
       for (let at = 0; at < ids.length; at++) {
-        const { place, letterCount, penalty } = this.#labels[ids[at] as number] as Label;
+        const { place, text, letterCount, penalty } = this.#labels[ids[at] as number] as Label;
         const rest = Math.min(Math.abs(letterCount - letters.length), MAX_LETTERS_COUNTED);
-        onMatch(place, cost - COST.exact + penalty + rest * PENALTY.letterNotTyped);
+        const spacing = isCutShort && !text.startsWith(spaced) ? PENALTY.otherSpacing : 0;
+        onMatch(place, base + penalty + spacing + rest * PENALTY.letterNotTyped);
       }
     });
     const typed = words.map((word) => this.#costsOf(word));
