@@ -30,7 +30,9 @@ export class Inbox {
     const view = this.parts.cache.get(notice.meetupId);
     if (notice.kind === 'went_live') {
       const isStillNews = view?.meetup.state === 'live' && !view.me.joinedLive;
-      return isStillNews ? wentLiveAlert(view.meetup) : null;
+      const timed = isStillNews ? wentLiveAlert(view.meetup) : null;
+      // The notice's id is also its push's, by which a notifier knows that it has shown it.
+      return timed && !this.parts.alerts.wasShown(timed.id) ? { ...timed, id: notice.id } : null;
     }
     return {
       id: notice.id,
