@@ -14,9 +14,11 @@
     <meta property="og:site_name" content="Meetup Eta" />
     <meta property="og:title" content="Let's meet up" />
     <meta property="og:description" content="See when everyone will arrive, never where they are. No account, nothing to install." />
-    <meta property="og:image" content="__ORIGIN__/icon-512.png" vite-ignore />
-    <meta property="og:image:alt" content="A map pin with a clock in it" />
-    <meta name="twitter:card" content="summary" />
+    <meta property="og:image" content="__ORIGIN__/link-preview.png" vite-ignore />
+    <meta property="og:image:width" content="1200" />
+    <meta property="og:image:height" content="630" />
+    <meta property="og:image:alt" content="Three animal friends on their way to one map pin" />
+    <meta name="twitter:card" content="summary_large_image" />
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <link rel="preload" href="../../node_modules/@fontsource-variable/inter/files/inter-latin-wght-normal.woff2" as="font" type="font/woff2" crossorigin />

@@ -5,6 +5,7 @@ export const web = {
     message: 'Meetup Eta runs in one tab at a time, so that your status is sent once.',
     action: 'Use this tab',
   },
+  linkPreview: 'No account, nothing to install.',
   update: { title: 'A new version is ready', action: 'Update' },
   install: {
     title: 'Add to Home Screen',
