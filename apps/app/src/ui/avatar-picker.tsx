@@ -1,3 +1,4 @@
+import { AVATAR_COUNT } from '@meetup-eta/core';
 import { words } from '@meetup-eta/wording';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -10,20 +11,26 @@ interface AvatarPickerProps {
   onChange: (avatarId: number) => void;
 }
 
+/** Wrapping in pairs gives six to a row, or four on a small phone, and so a full last row. */
+const PAIRS = Array.from({ length: AVATAR_COUNT / 2 }, (_, pair) => [2 * pair, 2 * pair + 1]);
+
 export function AvatarPicker({ value, onChange }: AvatarPickerProps): ReactElement {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={words.common.avatar} style={styles.grid}>
-      {words.common.avatars.map((name, avatarId) => (
-        <View key={name} style={styles.cell}>
-          <Radio
-            label={name}
-            checked={avatarId === value}
-            onPress={() => onChange(avatarId)}
-            style={[styles.ring, avatarId === value && styles.chosen]}
-          >
-            <Avatar avatarId={avatarId} size={46} />
-          </Radio>
+      {PAIRS.map((pair) => (
+        <View key={pair[0]} style={styles.pair}>
+          {pair.map((avatarId) => (
+            <Radio
+              key={avatarId}
+              label={words.common.avatars[avatarId] ?? ''}
+              checked={avatarId === value}
+              onPress={() => onChange(avatarId)}
+              style={[styles.ring, avatarId === value && styles.chosen]}
+            >
+              <Avatar avatarId={avatarId} size={46} />
+            </Radio>
+          ))}
         </View>
       ))}
     </View>
@@ -32,8 +39,13 @@ export function AvatarPicker({ value, onChange }: AvatarPickerProps): ReactEleme
 
 const useStyles = themedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -5, rowGap: 2 },
-  // Six to a row, or four where six would be too small for a thumb.
-  cell: { flexGrow: 1, flexBasis: '16%', minWidth: 56, alignItems: 'center' },
+  pair: {
+    flexGrow: 1,
+    flexBasis: '33%',
+    minWidth: 112,
+    flexDirection: 'row',
+    justifyContent: 'space-around',
+  },
   ring: { padding: 2, borderWidth: 3, borderRadius: radius.round, borderColor: 'transparent' },
   chosen: { borderColor: colors.accent },
 }));

@@ -9,12 +9,14 @@ interface BadgeProps {
   label: string;
   tone?: Tone;
   icon?: Glyph;
+  /** On a tinted card, where a second tint would look muddy. */
+  onTint?: boolean;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+export function Badge({ label, tone = 'neutral', icon, onTint }: BadgeProps): ReactElement {
   const { ink, ground } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[ground] }]}>
+    <View style={[styles.badge, { backgroundColor: useColors()[onTint ? 'card' : ground] }]}>
       {icon && <Icon glyph={icon} size={13} color={ink} />}
       <Text variant="badge" color={ink} style={styles.label}>
         {label}

@@ -11,7 +11,7 @@ const KINDS = {
   secondary: { ink: 'text', ground: 'card', border: 'hairline' },
   tinted: { ink: 'accent', ground: 'accentTint' },
   plain: { ink: 'accent' },
-  danger: { ink: 'inverse', ground: 'danger' },
+  danger: { ink: 'danger', ground: 'dangerTint', border: 'danger' },
 } satisfies Record<string, Look>;
 
 interface Look {

@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { FailureBanner } from './banner';
 import { Button } from './button';
 import { IconButton } from './icon-button';
+import { SheetTitle } from './sheet-title';
 import { Text } from './text';
 import { radius, size, space, themedStyles } from './theme';
 import { useReducedMotion } from './use-reduced-motion';
@@ -65,9 +66,7 @@ export function Sheet({ title, message, onClose, children }: SheetProps): ReactE
             ]}
           >
             <View style={styles.header}>
-              <Text variant="heading" heading={2} style={styles.title}>
-                {title}
-              </Text>
+              <SheetTitle title={title} />
               <IconButton icon={X} label={words.common.close} color="muted" onPress={onClose} />
             </View>
             {message ? (
@@ -135,12 +134,15 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: size.column,
     alignSelf: 'center',
     overflow: 'hidden',
+    // In the dark, the scrim alone hardly sets the sheet off.
+    outlineColor: colors.hairline,
+    outlineWidth: 1,
+    outlineStyle: 'solid',
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.background,
   },
   content: { gap: space.md, paddingHorizontal: space.xl, paddingTop: space.md },
   header: { flexDirection: 'row', alignItems: 'center', marginRight: -space.md },
-  title: { flex: 1 },
   message: { marginTop: -space.md, marginBottom: space.xs },
 }));

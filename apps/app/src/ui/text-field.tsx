@@ -24,6 +24,8 @@ export interface TextFieldProps extends TextInputProps {
 
 /** The share of the limit from which the count shows. */
 const COUNT_FROM = 0.7;
+/** The box shows the focus. Only an inline style outranks a page's own focus ring. */
+const NO_RING = { outlineWidth: 0 };
 
 export function TextField(props: TextFieldProps): ReactElement {
   const { label, hideLabel, hint, error, maxCharacters, icon, trailing, style, ...input } = props;
@@ -75,7 +77,7 @@ export function TextField(props: TextFieldProps): ReactElement {
             setFocused(false);
             input.onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline, style]}
+          style={[styles.input, NO_RING, input.multiline && styles.multiline, style]}
         />
         {trailing}
       </View>
@@ -118,8 +120,6 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     color: colors.text,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
 }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, StyleSheet } from 'react-native';
 import { type ColorName, type TextVariant, typography, useColors } from './theme';
 
@@ -10,6 +10,7 @@ export interface TextProps extends NativeTextProps {
   tabular?: boolean;
   /** Marks a heading for screen readers. A screen has one of level 1. */
   heading?: 1 | 2 | 3;
+  ref?: Ref<NativeText>;
 }
 
 const MAX_SCALE: Partial<Record<TextVariant, number>> = {
@@ -36,6 +37,7 @@ export function Text({
       {...rest}
       style={[
         variants[variant],
+        styles.breakable,
         centered ? styles.centered : styles.leading,
         tabular && styles.tabular,
         { color: colors[color] },
@@ -48,6 +50,8 @@ export function Text({
 const variants = StyleSheet.create(typography);
 
 const styles = StyleSheet.create({
+  // In a row, a browser would otherwise make room for the longest word, such as a link.
+  breakable: { minWidth: 0 },
   // A right-to-left name stays beside its avatar.
   leading: { textAlign: 'left' },
   centered: { textAlign: 'center' },

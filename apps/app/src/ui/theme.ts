@@ -19,9 +19,9 @@ const light = {
   warning: '#7A5200',
   warningTint: '#FBEFCF',
   /** For errors and for what cannot be undone. Never for a person. */
-  danger: '#B3261E',
-  dangerTint: '#FBE7E4',
-  /** Text on a ground of `accent`, `arrived`, `danger` or `text`. */
+  danger: '#B0173F',
+  dangerTint: '#FCE7EB',
+  /** Text on a ground of `accent`, `arrived` or `text`. */
   inverse: '#FFFFFF',
   scrim: 'rgba(23, 24, 28, 0.45)',
 };
@@ -43,8 +43,8 @@ const dark: Colors = {
   arrivedTint: '#15291F',
   warning: '#F2C661',
   warningTint: '#2C2513',
-  danger: '#FF9088',
-  dangerTint: '#331B1C',
+  danger: '#FF8FA3',
+  dangerTint: '#331A21',
   inverse: '#101218',
   scrim: 'rgba(0, 0, 0, 0.6)',
 };
