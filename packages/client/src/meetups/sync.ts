@@ -70,7 +70,8 @@ export class Sync {
         cache.apply(frame);
         break;
       case 'gone':
-        cache.markEnded(frame.meetupId);
+        // Ended, or removed? One answer tells both, so the screen never shows the wrong one.
+        if (cache.get(frame.meetupId)) this.refresh();
         break;
       case 'notices':
         // A notice of an unknown meetup, such as next week's, waits until that has been fetched.

@@ -18,6 +18,8 @@ export const meetup = {
   endedMessage: 'Sharing has stopped for everyone.',
   nextWeek: 'Next week',
   forget: 'Remove from this device',
+  former: "You're no longer in this meetup",
+  formerMessage: 'This device has stopped sharing with it.',
   unknown: "This meetup isn't on this device",
   unknownMessage: 'It may be over, or you may have joined on another device. Its code lets you in.',
   unreachable: "Can't look for this meetup",

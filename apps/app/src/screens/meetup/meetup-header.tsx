@@ -1,7 +1,7 @@
 import { planModel } from '@meetup-eta/client';
 import { stageOf } from '@meetup-eta/client/meetup-models';
-import type { MeetupId, View as MeetupView } from '@meetup-eta/core';
-import { words } from '@meetup-eta/wording';
+import type { Meetup, MeetupId, View as MeetupView } from '@meetup-eta/core';
+import { nameOf, words } from '@meetup-eta/wording';
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -26,15 +26,21 @@ export function MeetupHeader({ view }: { view: MeetupView }): ReactElement {
   const isPlan = stage === 'scheduled' || stage === 'joinable';
   return (
     <View style={styles.header}>
-      <Text variant="title" heading={1}>
-        {plan.name}
-      </Text>
+      <MeetupTitle meetup={view.meetup} />
       {!isPlan && plan.hasTitle && <IconLine icon={MapPin} text={plan.place} />}
       {plan.when && <IconLine icon={Calendar} text={plan.when} />}
       {plan.whenForMe && <IconLine icon={Globe} text={plan.whenForMe} />}
       {isPlan && view.meetup.repeatsWeekly && <IconLine icon={Repeat} text={words.meetup.weekly} />}
       {stage === 'joined' && plan.note && <IconLine icon={MessageSquare} text={plan.note} />}
     </View>
+  );
+}
+
+export function MeetupTitle({ meetup }: { meetup: Meetup }): ReactElement {
+  return (
+    <Text variant="title" heading={1}>
+      {nameOf(meetup)}
+    </Text>
   );
 }
 

@@ -5,6 +5,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useClient, useModel } from '../../client-context';
 import type { ScreenProps } from '../../navigation/routes';
 import { EndedMeetup } from './ended-meetup';
+import { FormerMeetup } from './former-meetup';
 import { LiveMeetup } from './live/live-meetup';
 import { PlannedMeetup } from './plan/planned-meetup';
 import { MeetupSheet } from './sheets/meetup-sheet';
@@ -13,7 +14,9 @@ import { UnknownMeetup } from './unknown-meetup';
 
 export function MeetupScreen({ route }: ScreenProps<'Meetup'>): ReactElement {
   const view = useModel((client) => client.meetups.get(route.params.meetupId));
-  if (!view) return <UnknownMeetup />;
+  const [wasMember, setWasMember] = useState(false);
+  if (view && !wasMember) setWasMember(true);
+  if (!view) return wasMember ? <FormerMeetup /> : <UnknownMeetup />;
   const stage = stageOf(view);
   // A sheet opened in one stage may make no sense in the next.
   return stage === 'ended' ? (

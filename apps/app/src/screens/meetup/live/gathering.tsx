@@ -11,8 +11,13 @@ import { NameLine, StatusLine } from './person-labels';
 /** Up to this many share a line with the word "Arrived". More go under it. */
 const MOST_ON_A_LINE = 2;
 
-/** The few who have arrived, together above "now". */
-export function Gathering({ people }: { people: PersonModel[] }): ReactElement {
+interface GatheringProps {
+  people: PersonModel[];
+  isEveryone: boolean;
+}
+
+/** The few who have arrived, together above "now". Once that is everyone, it is a group portrait. */
+export function Gathering({ people, isEveryone }: GatheringProps): ReactElement {
   const styles = useStyles();
   const isCrowd = people.length > MOST_ON_A_LINE;
   const status = (
@@ -21,28 +26,31 @@ export function Gathering({ people }: { people: PersonModel[] }): ReactElement {
     </View>
   );
   return (
-    <View style={styles.gathering}>
-      {isCrowd && status}
+    <View style={[styles.gathering, isEveryone && styles.portrait]}>
+      {isCrowd && !isEveryone && status}
       {people.map((person) => (
-        <Guest key={person.id} {...person} />
+        <Guest key={person.id} {...person} poses={isEveryone} />
       ))}
-      {!isCrowd && status}
+      {!isCrowd && !isEveryone && status}
     </View>
   );
 }
 
-const Guest = memo(function Guest(person: PersonModel): ReactElement {
+const Guest = memo(function Guest({
+  poses,
+  ...person
+}: PersonModel & { poses: boolean }): ReactElement {
   const styles = useStyles();
   const open = useOpenPanel();
   return (
     <PersonButton
       spoken={person.spoken}
       onPress={() => open({ kind: 'person', id: person.id })}
-      style={styles.guest}
+      style={[styles.guest, poses && styles.posing]}
     >
-      <ArrivingAvatar avatarId={person.avatarId} size={34} />
-      <View style={styles.texts}>
-        <NameLine {...person} />
+      <ArrivingAvatar avatarId={person.avatarId} size={poses ? 68 : 34} />
+      <View style={[styles.texts, poses && styles.under]}>
+        <NameLine {...person} onTint stacked={poses} />
         {person.notes ? (
           <Text variant="small" color="muted">
             {person.notes}
@@ -73,6 +81,14 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.xs,
   },
   texts: { flexShrink: 1 },
+  portrait: {
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    rowGap: space.sm,
+    paddingVertical: space.lg,
+  },
+  posing: { minWidth: 88, flexDirection: 'column' },
+  under: { maxWidth: '100%', alignItems: 'center' },
   above: { width: '100%', paddingTop: 6 },
   beside: { marginLeft: 'auto', paddingVertical: space.xs },
 }));

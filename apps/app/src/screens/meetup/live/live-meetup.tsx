@@ -5,7 +5,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useClient } from '../../../client-context';
 import { GuestOffers } from '../../../guest/guest-offers';
@@ -16,7 +16,7 @@ import { Screen } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
 import { radius, size } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
-import { MeetupActions, MeetupHeader } from '../meetup-header';
+import { MeetupActions, MeetupHeader, MeetupTitle } from '../meetup-header';
 import { GroupTime } from './group-time';
 import { KeepScreenOn } from './keep-screen-on';
 import { TimeColumnProvider, useTimeColumn } from './time-column';
@@ -25,7 +25,7 @@ import { StepButtons, TimeChips } from './trip-controls';
 import { HindranceBanner, LeaveByBanner } from './trip-notices';
 
 /** In a window lower than this, the whole footer would leave the list too little room. */
-const LOW_WINDOW = 540;
+const LOW_WINDOW = 600;
 
 export function LiveMeetup({ view }: { view: View }): ReactElement {
   return (
@@ -41,6 +41,9 @@ function Board({ view }: { view: View }): ReactElement {
   const live = liveModel(client, view);
   const trip = myTripModel(client, meetup);
   const mine = { meetupId: meetup.id, trip };
+  const [query, setQuery] = useState('');
+  // What is found gets the whole screen, half of which a keyboard may take.
+  const isFinding = live.isLarge && query !== '';
 
   // With large text or a low window, only the main step stays fixed and the rest scrolls.
   const hasLargeText = useTimeColumn().width === 0;
@@ -65,31 +68,41 @@ function Board({ view }: { view: View }): ReactElement {
       scrolls={false}
       actions={<MeetupActions meetupId={meetup.id} />}
       footer={
-        <>
-          {isAsking && hindrance}
-          {!isCramped && <TimeChips {...mine} />}
-          <StepButtons {...mine} steps={fixed} />
-        </>
+        !isFinding && (
+          <>
+            {isAsking && hindrance}
+            {!isCramped && <TimeChips {...mine} />}
+            <StepButtons {...mine} steps={fixed} />
+          </>
+        )
       }
     >
       <Timeline
         live={live}
+        query={query}
+        onFind={setQuery}
         above={
-          <>
-            <MeetupHeader view={view} />
-            <GroupTime {...live.group} />
-            {!isAsking && hindrance}
-            <LeaveByBanner meetup={meetup} />
-            {live.isLarge && extras}
-          </>
+          isFinding ? (
+            <MeetupTitle meetup={meetup} />
+          ) : (
+            <>
+              <MeetupHeader view={view} />
+              <GroupTime {...live.group} />
+              {!isAsking && hindrance}
+              <LeaveByBanner meetup={meetup} />
+              {live.isLarge && extras}
+            </>
+          )
         }
         below={
-          <>
-            {live.people.length === 1 && <Invite meetupId={meetup.id} />}
-            {!live.isLarge && extras}
-            <PrivacyLink meetupId={meetup.id} />
-            <GuestOffers />
-          </>
+          !isFinding && (
+            <>
+              {live.people.length === 1 && <Invite meetupId={meetup.id} />}
+              {!live.isLarge && extras}
+              <PrivacyLink meetupId={meetup.id} />
+              <GuestOffers />
+            </>
+          )
         }
       />
     </Screen>

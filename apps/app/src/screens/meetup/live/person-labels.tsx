@@ -36,11 +36,14 @@ export function StatusLine({ status, notes, isStale }: StatusProps): ReactElemen
   );
 }
 
+type RoleProps = Pick<PersonModel, 'isHost' | 'isMe'> & { onTint?: boolean };
+type NameProps = RoleProps & { name: string; stacked?: boolean };
+
 /** A name is plain text and a badge has a ground, so no name can look like one. */
-export function NameLine(person: Pick<PersonModel, 'name' | 'isHost' | 'isMe'>): ReactElement {
+export function NameLine({ stacked, ...person }: NameProps): ReactElement {
   return (
-    <View style={styles.line}>
-      <Text variant="strong" style={styles.name}>
+    <View style={stacked ? styles.stack : styles.line}>
+      <Text variant="strong" centered={stacked} style={styles.name}>
         {person.name}
       </Text>
       <RoleBadges {...person} />
@@ -48,18 +51,18 @@ export function NameLine(person: Pick<PersonModel, 'name' | 'isHost' | 'isMe'>):
   );
 }
 
-export function RoleBadges({ isHost, isMe }: Pick<PersonModel, 'isHost' | 'isMe'>): ReactElement {
+export function RoleBadges({ isHost, isMe, onTint }: RoleProps): ReactElement {
   return (
     <>
-      {isHost && <Badge label={words.group.host} />}
-      {isMe && <Badge label={words.group.you} />}
+      {isHost && <Badge label={words.group.host} onTint={onTint} />}
+      {isMe && <Badge label={words.group.you} onTint={onTint} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
-
+  stack: { maxWidth: '100%', alignItems: 'center', gap: 2 },
   // Stacked accents would otherwise climb over the rows above.
   name: { maxWidth: '100%', overflow: 'hidden' },
 });

@@ -1,7 +1,9 @@
 import { type PersonModel, splitClock } from '@meetup-eta/client/meetup-models';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../../ui/avatar';
+import { Icon } from '../../../ui/icon';
 import { Text } from '../../../ui/text';
 import { radius, space, themedStyles } from '../../../ui/theme';
 import { useOpenPanel } from '../sheets/panel';
@@ -30,9 +32,13 @@ export const PersonRow = memo(function PersonRow(person: PersonModel): ReactElem
     >
       {width > 0 && (
         <View style={{ width }}>
-          <Text variant="strong" tabular color={ink}>
-            {digits}
-          </Text>
+          {person.status === 'arrived' ? (
+            <Icon glyph={CircleCheck} size={22} color="arrived" />
+          ) : (
+            <Text variant="strong" tabular color={ink}>
+              {digits}
+            </Text>
+          )}
           {period ? (
             <Text variant="badge" color="muted">
               {period}

@@ -67,6 +67,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    alignContent: 'center',
     columnGap: space.sm,
     marginTop: space.sm,
     paddingHorizontal: space.md,

@@ -2,22 +2,18 @@ import {
   type LiveModel,
   OPEN_AT_FIRST,
   type PersonModel,
-  type TimelineChoices,
   type TimelineItem,
   timelineOf,
 } from '@meetup-eta/client/meetup-models';
 import type { ProfileId } from '@meetup-eta/core';
 import { words } from '@meetup-eta/wording';
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
 import { FlatList, View } from 'react-native';
-import { IconButton } from '../../../ui/icon-button';
 import { column } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { TextField } from '../../../ui/text-field';
 import { space, themedStyles } from '../../../ui/theme';
 import { HasOpenedContext } from './arriving-avatar';
+import { FindField } from './find-field';
 import { Gathering } from './gathering';
 import { PersonRow } from './person-row';
 import { NowLine, Stop } from './rail';
@@ -26,14 +22,18 @@ import { useSteady } from './use-steady';
 
 interface TimelineProps {
   live: LiveModel;
+  query: string;
+  onFind: (query: string) => void;
   above: ReactNode;
   below: ReactNode;
 }
 
-export function Timeline({ live, above, below }: TimelineProps): ReactElement {
+export function Timeline({ live, query, onFind, above, below }: TimelineProps): ReactElement {
   const styles = useStyles();
   const [heights, setHeights] = useState({ list: 0, content: 0 });
-  const [choices, setChoices] = useState<TimelineChoices>({ query: '', open: OPEN_AT_FIRST });
+  const [open, setOpen] = useState(OPEN_AT_FIRST);
+  const choices = useMemo(() => ({ query, open }), [query, open]);
+  const list = useRef<FlatList<TimelineItem>>(null);
   const steady = useSteady({ items: timelineOf(live.people, live.now, choices), live }, choices);
   const { items } = steady.value;
   const hasOpened = useRef(false);
@@ -45,10 +45,15 @@ export function Timeline({ live, above, below }: TimelineProps): ReactElement {
   const rowsOf = (ids: ProfileId[]): PersonModel[] =>
     ids.flatMap((id) => live.row(id) ?? steady.value.live.row(id) ?? []);
 
+  function find(typed: string): void {
+    onFind(typed);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   function draw({ item }: { item: TimelineItem }): ReactElement {
     switch (item.kind) {
       case 'gathering':
-        return <Gathering people={rowsOf(item.ids)} />;
+        return <Gathering people={rowsOf(item.ids)} isEveryone={items.length === 1} />;
       case 'now':
         return <NowLine label={live.nowLabel} hasRail={item.hasRail} />;
       case 'person': {
@@ -61,8 +66,7 @@ export function Timeline({ live, above, below }: TimelineProps): ReactElement {
       }
       case 'section': {
         const { section, count, isOpen } = item;
-        const toggle = (): void =>
-          setChoices({ ...choices, open: { ...choices.open, [section]: !isOpen } });
+        const toggle = (): void => setOpen({ ...open, [section]: !isOpen });
         return (
           <SectionHeader
             {...{ section, count, isOpen }}
@@ -86,6 +90,7 @@ export function Timeline({ live, above, below }: TimelineProps): ReactElement {
         onTouchCancel={steady.onTouchEnd}
       >
         <FlatList
+          ref={list}
           data={items}
           renderItem={draw}
           onScroll={steady.onScroll}
@@ -97,12 +102,7 @@ export function Timeline({ live, above, below }: TimelineProps): ReactElement {
           ListHeaderComponent={
             <View style={styles.above}>
               {above}
-              {live.isLarge && (
-                <Find
-                  query={choices.query}
-                  onChange={(query) => setChoices({ ...choices, query })}
-                />
-              )}
+              {live.isLarge && <FindField query={query} onChange={find} />}
             </View>
           }
           ListEmptyComponent={
@@ -115,33 +115,6 @@ export function Timeline({ live, above, below }: TimelineProps): ReactElement {
         />
       </View>
     </HasOpenedContext>
-  );
-}
-
-function Find({
-  query,
-  onChange,
-}: {
-  query: string;
-  onChange: (query: string) => void;
-}): ReactElement {
-  const { find, clearFind } = words.timeline;
-  return (
-    <TextField
-      hideLabel
-      label={find}
-      placeholder={find}
-      icon={Search}
-      autoCorrect={false}
-      enterKeyHint="search"
-      value={query}
-      onChangeText={onChange}
-      trailing={
-        query ? (
-          <IconButton icon={X} color="muted" label={clearFind} onPress={() => onChange('')} />
-        ) : null
-      }
-    />
   );
 }
 

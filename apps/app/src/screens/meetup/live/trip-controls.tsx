@@ -7,7 +7,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useClient } from '../../../client-context';
 import { Button, ButtonRow, grow } from '../../../ui/button';
 import { type Glyph, Icon } from '../../../ui/icon';
@@ -25,6 +25,9 @@ const STEP_ICONS: Record<Step, Glyph> = {
   undoArrival: Undo2,
 };
 
+/** In a narrower window, two steps share a line only without their icons. */
+const ROOM_FOR_ICONS = 360;
+
 interface TripProps {
   meetupId: MeetupId;
   trip: MyTripModel;
@@ -41,6 +44,7 @@ export function StepButtons({
 }: TripProps & { steps: Step[] }): ReactElement {
   const styles = useStyles();
   const { sharing } = useClient();
+  const hasIcons = useWindowDimensions().width >= ROOM_FOR_ICONS || steps.length === 1;
   return (
     <ButtonRow>
       {steps.map((step, place) => (
@@ -48,7 +52,7 @@ export function StepButtons({
           // By place from the end, so that the keyboard's focus stays put as "Pause" becomes "Resume".
           key={String(steps.length - place)}
           kind={step === trip.mainStep ? 'primary' : 'secondary'}
-          icon={STEP_ICONS[step]}
+          icon={hasIcons ? STEP_ICONS[step] : undefined}
           label={words.trip.steps[step]}
           onPress={() => sharing[step](meetupId)}
           style={step === 'setOff' ? styles.wholeLine : [grow, styles.half]}

@@ -3,6 +3,7 @@ import type { Meetup, View } from '@meetup-eta/core';
 import { words } from '@meetup-eta/wording';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Lock from 'lucide-react-native/icons/lock';
+import Play from 'lucide-react-native/icons/play';
 import Radio from 'lucide-react-native/icons/radio';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -47,17 +48,12 @@ export function PlannedMeetup({ view }: { view: View }): ReactElement {
       <PlaceCard meetup={meetup} />
       {savedCount !== undefined && (
         <ListCard>
+          <ListRow icon={Users} title={words.meetup.saved(savedCount)} />
           <ListRow
-            icon={Users}
-            title={words.meetup.saved(savedCount)}
-            trailing={
-              <Button
-                kind="plain"
-                compact
-                label={words.meetup.startNow}
-                onPress={() => open({ kind: 'question', topic: { about: 'starting' } })}
-              />
-            }
+            color="accent"
+            icon={Play}
+            title={words.meetup.startNow}
+            onPress={() => open({ kind: 'question', topic: { about: 'starting' } })}
           />
         </ListCard>
       )}
