@@ -1,6 +1,7 @@
 import { setTimeout as pause } from 'node:timers/promises';
+import type { SimulatedNetwork } from '../../demo/device/network';
 
-const ANSWERS = {
+const ANSWERS: Record<string, string[]> = {
   hello: ['ready'],
   ping: ['pong'],
   status: ['ack', 'refused'],
@@ -8,24 +9,23 @@ const ANSWERS = {
 };
 
 /** Whether the last frame of each kind on the open socket has had its answer. */
-function isAnswered({ sockets, traffic }) {
+function isAnswered({ sockets, traffic }: SimulatedNetwork): boolean {
   if (sockets.size === 0) return true;
   if ([...sockets].some((socket) => socket.readyState !== socket.OPEN)) return false;
   const later = new Set();
-  for (let index = traffic.length - 1; index >= 0; index--) {
-    const { channel, direction, text } = traffic[index];
+  for (const { channel, direction, text } of traffic.toReversed()) {
     if (channel !== 'socket') continue;
-    const type = /"type":"(\w+)"/.exec(text)[1];
+    const type = /"type":"(\w+)"/.exec(text)?.[1] ?? '';
     if (direction === 'received') later.add(type);
-    else if (!ANSWERS[type].some((answer) => later.has(answer))) return false;
+    else if (!ANSWERS[type]?.some((answer) => later.has(answer))) return false;
     if (type === 'hello') break;
   }
   return true;
 }
 
 /** Resolves once nothing is in flight on any of these networks and nothing new has come. */
-export async function untilQuiet(networks) {
-  const activity = () => networks.reduce((sum, { traffic }) => sum + traffic.length, 0);
+export async function untilQuiet(networks: SimulatedNetwork[]): Promise<void> {
+  const activity = (): number => networks.reduce((sum, { traffic }) => sum + traffic.length, 0);
   const giveUpAt = Date.now() + 20_000;
   for (let calmRounds = 0; calmRounds < 3; ) {
     if (Date.now() > giveUpAt) throw new Error('The network never went quiet.');
