@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { Tables } from '../db/tables';
 import { Refusal } from '../refusal';
 import { openMeetup } from './change';
-import { recordOf } from './load';
+import { recordOf } from './record-row';
 import type { StoredRecord } from './stored-meetup';
 
 /** The meetup that a typed or pasted code leads to. Every way of trying a code comes through here. */

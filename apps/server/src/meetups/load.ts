@@ -1,6 +1,7 @@
 import type { MeetupId, ProfileId } from '@meetup-eta/core';
-import type { Database, MeetupRow } from '../db/tables';
-import type { StoredMeetup, StoredRecord } from './stored-meetup';
+import type { Database } from '../db/tables';
+import { recordOf } from './record-row';
+import type { StoredMeetup } from './stored-meetup';
 
 export async function loadMeetup(db: Database, id: MeetupId): Promise<StoredMeetup | undefined> {
   const [meetup] = await loadMeetups(db, [id]);
@@ -35,10 +36,6 @@ export async function loadMeetups(db: Database, ids: MeetupId[]): Promise<Stored
     meetups.get(meetupId)?.members.push({ ...member, live });
   }
   return [...meetups.values()];
-}
-
-export function recordOf(row: MeetupRow): StoredRecord {
-  return { ...row, locked: row.locked === 1, repeatsWeekly: row.repeatsWeekly === 1 };
 }
 
 export async function meetupIdsOf(db: Database, profileId: ProfileId): Promise<MeetupId[]> {

@@ -1,9 +1,9 @@
 import { isDeepStrictEqual } from 'node:util';
 import { type ProfileId, planOf } from '@meetup-eta/core';
 import type { Touched } from '../db/events';
-import type { MeetupRow } from '../db/tables';
 import { discardField, requestField } from '../fields/field-rows';
 import type { Change } from './draft';
+import { rowOf } from './record-row';
 import { saveMembers } from './save-members';
 import { reschedule } from './schedule';
 
@@ -45,11 +45,7 @@ async function saveRecord(change: Change): Promise<boolean> {
   // Only what every member can see moves this time, or it would tell savers about the group.
   if (!old || !isDeepStrictEqual(planOf(old, now), planOf(record, now))) record.updatedAt = now;
 
-  const row: MeetupRow = {
-    ...record,
-    locked: record.locked ? 1 : 0,
-    repeatsWeekly: record.repeatsWeekly ? 1 : 0,
-  };
+  const row = rowOf(record);
   const { id, ...columns } = row;
   if (old) await tx.db.updateTable('meetups').set(columns).where('id', '=', id).execute();
   else await tx.db.insertInto('meetups').values(row).execute();
