@@ -7,7 +7,7 @@ import { noticesFor } from './build-server/notices';
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const SOURCE = join(ROOT, 'apps/server/src');
 
-/** Bundles the command as main.js, and each `*.child.ts` beside it. Only native modules stay out. */
+/** Bundles the command as main.js, and each `*.child.ts` beside it. Native modules and fonts stay out. */
 export async function buildServer(outDir: string = join(ROOT, 'dist/server')): Promise<void> {
   const children = readdirSync(SOURCE, { recursive: true, encoding: 'utf8' }).filter((file) =>
     file.endsWith('.child.ts'),
@@ -22,7 +22,7 @@ export async function buildServer(outDir: string = join(ROOT, 'dist/server')): P
     platform: 'node',
     target: 'node20',
     format: 'esm',
-    external: ['better-sqlite3', '@valhallajs/valhallajs'],
+    external: ['better-sqlite3', '@valhallajs/valhallajs', 'smp-noto-glyphs'],
     // Bundled CommonJS packages still call `require` for Node's own modules.
     banner: {
       js: "import { createRequire as requireFrom } from 'node:module';\nconst require = requireFrom(import.meta.url);",

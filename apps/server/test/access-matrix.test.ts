@@ -38,6 +38,7 @@ const CALLS = {
   listAreas: [anyone('200')],
   getPlacePack: [anyone('404 not_found')],
   getMapTile: [anyone('204')],
+  getMapGlyphs: [anyone('200')],
   createIdentity: [anyone('200'), () => ({ displayName: 'New', avatarId: 0 })],
   recoverIdentity: [anyone('200')],
   createToken: [
@@ -143,7 +144,11 @@ describe.each(STATES)('when a meetup is %s', (state) => {
     for (const [name, { method, path: template, auth }] of Object.entries(endpoints)) {
       scene ??= await setScene(server, state);
       const [rule, bodyFor] = CALLS[name];
-      const params = { id: scene.meetup.id, profileId: scene.people.joined.profileId };
+      const params = {
+        id: scene.meetup.id,
+        profileId: scene.people.joined.profileId,
+        range: '0-255',
+      };
       const path = template.replace(/:(\w+)/g, (_, param) => params[param] ?? 0);
       for (const role of ROLES) {
         const person = scene.people[role];

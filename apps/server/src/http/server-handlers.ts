@@ -33,3 +33,12 @@ export const getMapTile: Handler<'getMapTile'> = async ({ regions }, { params: {
     'Cache-Control': 'private, max-age=3600',
   },
 });
+
+export const getMapGlyphs: Handler<'getMapGlyphs'> = async (_, { params: { font, range } }) => {
+  const { notoGlyphFallback } = await import('smp-noto-glyphs');
+  const glyphs = notoGlyphFallback(font, range);
+  return {
+    bytes: Buffer.from(await glyphs.arrayBuffer()),
+    headers: Object.fromEntries(glyphs.headers),
+  };
+};

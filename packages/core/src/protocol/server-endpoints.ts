@@ -36,6 +36,10 @@ export const area = z.object({
 export type Area = z.output<typeof area>;
 
 const tileNumber = z.coerce.number().int().min(0);
+const glyphRange = z.string().refine((range) => {
+  const first = Number.parseInt(range, 10) & 0xff00;
+  return range === `${first}-${first + 255}`;
+}, 'must be a block of 256, such as 0-255');
 
 export const serverEndpoints = {
   health: {
@@ -80,6 +84,15 @@ export const serverEndpoints = {
     path: '/map/:z/:x/:y',
     auth: false,
     params: z.object({ z: tileNumber.max(22), x: tileNumber, y: tileNumber }),
+    response: 'bytes',
+  },
+  getMapGlyphs: {
+    summary:
+      "256 letters for the map's street names, as MapLibre reads them. Any font gives Noto Sans.",
+    method: 'GET',
+    path: '/fonts/:font/:range',
+    auth: false,
+    params: z.object({ font: z.string().max(100), range: glyphRange }),
     response: 'bytes',
   },
 } as const satisfies EndpointTable;

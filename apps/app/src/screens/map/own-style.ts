@@ -4,7 +4,6 @@ import type {
   LineLayerSpecification,
   StyleSpecification,
 } from 'maplibre-gl';
-import { Platform } from 'react-native';
 import { palettes, type Scheme } from '../../ui/theme';
 
 const MAP_INKS = {
@@ -37,14 +36,14 @@ export function ownStyle(tileUrl: string, scheme: Scheme): StyleSpecification {
   const ink = MAP_INKS[scheme];
   return {
     version: 8,
+    glyphs: `${new URL(tileUrl).origin}/fonts/{fontstack}/{range}`,
     sources: { [SOURCE]: { type: 'vector', tiles: [tileUrl], minzoom: 8, maxzoom: 14 } },
     layers: [
       { id: 'ground', type: 'background', paint: { 'background-color': ink.ground } },
-      shallows(ink.water),
       area('parks', ink.park),
       area('water', ink.water),
-      line('waterways', ['stream'], ink.water, 4),
-      line('waterways', ['river', 'coast'], ink.water, 14),
+      line('waterways', ['stream', 'coast'], ink.water, 4),
+      line('waterways', ['river'], ink.water, 14),
       line('roads', ['path'], ink.street, 5),
       line('roads', ['rail'], ink.rail, 3),
       line('roads', ['service'], ink.casing, 11),
@@ -53,8 +52,7 @@ export function ownStyle(tileUrl: string, scheme: Scheme): StyleSpecification {
       line('roads', ['service'], ink.street, 8),
       line('roads', ['minor'], ink.street, 21),
       line('roads', ['major', 'motorway'], ink.main, 32),
-      // Only the web's MapLibre can set type in a font of the device's own.
-      ...(Platform.OS === 'web' ? [streetNames(scheme)] : []),
+      streetNames(scheme),
     ],
   };
 }
@@ -96,31 +94,6 @@ function line(
   };
 }
 
-/** The sea is not filled, so a wash shows its side: OpenStreetMap keeps it to a coastline's right. */
-function shallows(color: string): LayerSpecification {
-  const width = (share: number): ExpressionSpecification => [
-    'interpolate',
-    ['linear'],
-    ['zoom'],
-    10,
-    6 * share,
-    14,
-    22 * share,
-    17,
-    56 * share,
-  ];
-  return {
-    ...line('waterways', ['coast'], color, 0),
-    layout: { 'line-join': 'round' },
-    paint: {
-      'line-color': color,
-      'line-width': width(1),
-      'line-offset': width(0.3),
-      'line-blur': width(0.6),
-    },
-  };
-}
-
 function streetNames(scheme: Scheme): LayerSpecification {
   return {
     id: 'street names',
@@ -131,7 +104,7 @@ function streetNames(scheme: Scheme): LayerSpecification {
     layout: {
       'symbol-placement': 'line',
       'text-field': ['get', 'name'],
-      'text-font': ['Inter Variable'],
+      'text-font': ['Noto Sans Regular'],
       'text-size': ['interpolate', ['linear'], ['zoom'], 13, 11, 18, 15],
     },
     paint: {
