@@ -1,5 +1,5 @@
 import { endpoints } from '@meetup-eta/core';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { ok, outcomeOf, PLACE } from './support/person';
 import { startLiveMeetup } from './support/server';
 
@@ -39,6 +39,20 @@ test('a body that cannot be read gets a clear error', async () => {
   for (const id of ['%E0%A4%A', 'x', '%00']) {
     expect(outcomeOf(await host.get({ id }))).toBe('400 invalid_request');
   }
+});
+
+test('text that is far too long is refused before any work is done on it', async () => {
+  const { server } = await startLiveMeetup(0);
+  const normalize = vi.spyOn(String.prototype, 'normalize');
+  onTestFinished(() => normalize.mockRestore());
+  const stacked = `a${'\u0301\u0316'.repeat(15_000)}`;
+  for (const answer of [
+    await server.call('POST', '/identities', { displayName: stacked, avatarId: 0 }),
+    await server.preview({ code: stacked }),
+  ]) {
+    expect(outcomeOf(answer)).toBe('400 invalid_request');
+  }
+  expect(normalize.mock.contexts.filter(({ length }) => length > 1000)).toHaveLength(0);
 });
 
 test('every call refuses a field that it does not know', async () => {

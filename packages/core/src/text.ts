@@ -25,7 +25,13 @@ export function countCharacters(text: string): number {
 function textUpTo(max: number): z.ZodString {
   const fits = (text: string): boolean =>
     text.length <= max * MAX_UNITS_PER_CHARACTER && countCharacters(text) <= max;
-  return z.string().overwrite(tidyText).refine(fits, `must be at most ${max} characters`);
+  const error = `must be at most ${max} characters`;
+  // Normalising stacked accents takes quadratic time, so text that is far too long never gets there.
+  return z
+    .string()
+    .refine((text) => text.length <= 2 * max * MAX_UNITS_PER_CHARACTER, { error, abort: true })
+    .overwrite(tidyText)
+    .refine(fits, error);
 }
 
 export function requiredText(max: number): z.ZodString {
