@@ -4,7 +4,7 @@ import { afterAll, onTestFinished } from 'vitest';
 import { launchChromium, PHONE } from '../../scripts/chromium';
 import { startWorld } from './start-world';
 
-const WEB_DIR = process.env.WEB_DIR ?? resolve('dist/web');
+export const WEB_DIR = process.env.WEB_DIR ?? resolve('dist/web');
 
 let launching;
 afterAll(async () => (await launching)?.close());
@@ -60,4 +60,14 @@ export async function startBrowserWorld({ env, ...options } = {}) {
 
 export function moveTo(page, { lat, lon, accuracy = 10 }) {
   return page.context().setGeolocation({ latitude: lat, longitude: lon, accuracy });
+}
+
+/** Waits until the service worker has kept the app and answers for the page. */
+export function untilInstalled(page) {
+  return page.waitForFunction(() => navigator.serviceWorker.controller?.state === 'activated');
+}
+
+/** For `addInitScript`. A test's profile denies notifications, where a new one would ask. */
+export function notYetAskedForNotifications() {
+  Object.defineProperty(Notification, 'permission', { get: () => 'default' });
 }

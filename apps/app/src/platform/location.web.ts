@@ -1,14 +1,19 @@
 import { type Fix, fixFrom, type LocationSource, type Permission } from '@meetup-eta/client';
-import { HOUR, SECOND } from '@meetup-eta/core';
+import { HOUR, MINUTE, SECOND } from '@meetup-eta/core';
 
 /** Browsers report moves only, and a trip also needs to hear that the device is at rest. */
 const ASK_AGAIN_EVERY = 30 * SECOND;
 const FRESH = { enableHighAccuracy: true, maximumAge: 0 };
-const REPEATED_FOR_AT_MOST = HOUR;
+/** Well inside a fix's two minutes, so that a device at rest is never without a fresh one. */
+const REPEATED_AFTER = MINUTE;
+const LEFTOVER_AFTER = HOUR;
+/** Too coarse for a status, and fine enough to notice the next real move. */
+const REPEATED_ACCURACY = 200;
 
 /** Safari reports "prompt" whatever was answered, so the answer is kept for this visit. */
 let answer: Permission = 'undetermined';
 let watched: Fix | null = null;
+let lastHeard: { timestamp: number; at: number } | null = null;
 
 export const location: LocationSource = {
   permission,
@@ -22,8 +27,10 @@ export const location: LocationSource = {
     const { geolocation } = navigator;
     const deliver = (reading: Reading): void => {
       if ('coords' in reading) {
-        watched = seal(reading);
-        onFix(watched);
+        const [taken, atRest] = [fixFrom(reading), restingFix(reading)];
+        watched = atRest ?? taken;
+        onFix(taken);
+        if (atRest) onFix(atRest);
       } else if (isRefusal(reading)) {
         answer = 'denied';
         onPermissionLost();
@@ -49,7 +56,7 @@ export const location: LocationSource = {
     if (watched && Date.now() - watched.takenAt <= ASK_AGAIN_EVERY) return watched;
     if ((await permission()) !== 'granted') return null;
     const reading = await read({ ...FRESH, timeout: 10 * SECOND });
-    return 'coords' in reading ? seal(reading) : null;
+    return 'coords' in reading ? (restingFix(reading) ?? fixFrom(reading)) : null;
   },
 };
 
@@ -72,10 +79,17 @@ function isRefusal(reading: Reading): boolean {
 }
 
 /**
- * Asked for a fresh position at rest, Chrome repeats the last one with its old timestamp, so that
- * answer counts as current. One from much earlier is a leftover, and keeps its age.
+ * Asked for a fresh position at rest, a browser may repeat its last one with the old timestamp.
+ * That is its word that nothing has moved: enough for a rough time, never to depart or arrive on.
+ * One from much earlier is a leftover, unless this page has been hearing it all along.
  */
-function seal({ coords, timestamp }: GeolocationPosition): Fix {
+function restingFix({ coords, timestamp }: GeolocationPosition): Fix | null {
   const now = Date.now();
-  return fixFrom({ coords, timestamp: now - timestamp < REPEATED_FOR_AT_MOST ? now : timestamp });
+  const heardAt = lastHeard?.timestamp === timestamp ? lastHeard.at : timestamp;
+  if (now - heardAt > LEFTOVER_AFTER) return null;
+  lastHeard = { timestamp, at: now };
+  if (now - timestamp <= REPEATED_AFTER) return null;
+  const { latitude, longitude } = coords;
+  const accuracy = Math.max(coords.accuracy, REPEATED_ACCURACY);
+  return fixFrom({ coords: { latitude, longitude, accuracy }, timestamp: now });
 }
