@@ -3,6 +3,7 @@ import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
 import { ClientContext, useClient, useModel } from './client-context';
 import { markEvent } from './feedback';
 import { Frame } from './frame';
+import { ArrivalFocus } from './navigation/arrival-focus';
 import { FollowLinkContext } from './navigation/follow-link';
 import { Navigator } from './navigation/lazy-navigator';
 import { type Link, otherServerOf, readLink } from './navigation/link';
@@ -89,7 +90,10 @@ function Journey({ initialUrl }: Pick<AppProps, 'initialUrl'>): ReactElement {
   return (
     <OfflineContext value={isOffline}>
       <FollowLinkContext value={setLink}>
-        <Suspense fallback={<LoadingScreen />}>{screen()}</Suspense>
+        <Suspense fallback={<LoadingScreen />}>
+          {screen()}
+          <ArrivalFocus key={stage} />
+        </Suspense>
         <Suspense>
           {question && (
             <LinkQuestion

@@ -15,7 +15,7 @@ export function readLink(url: string): Link | null {
   const [first, second, ...rest] = path.split('/');
   if (rest.length > 0) return null;
 
-  if (first === 'join' && second) {
+  if (first?.toLowerCase() === 'join' && second) {
     const { code, complete, server } = readCode(url);
     // A mangled code stays as it came, to be answered as unknown. What is left of it may be another's.
     return { to: 'invitation', code: complete ? code : second, server: originOf(server), url };

@@ -15,4 +15,9 @@ export function MenuFocus({ isOpen, children }: MenuFocusProps): ReactElement {
   );
 }
 
+/** The drawer itself hides the screen beneath it from a phone's screen reader. */
+export function BehindMenu({ children }: { children: ReactNode }): ReactNode {
+  return children;
+}
+
 const styles = StyleSheet.create({ fill: { flex: 1 } });

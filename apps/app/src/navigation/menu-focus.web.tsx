@@ -1,5 +1,6 @@
 import { words } from '@meetup-eta/wording';
-import { type ReactElement, useEffect, useRef } from 'react';
+import { useDrawerStatus } from '@react-navigation/drawer';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import type { MenuFocusProps } from './menu-focus';
 
 /** Keeps the keyboard out of a closed drawer, brings it into an open one, and hands it back. */
@@ -21,6 +22,15 @@ export function MenuFocus({ isOpen, children }: MenuFocusProps): ReactElement {
     >
       {children}
     </nav>
+  );
+}
+
+/** Keeps the keyboard off the screen beneath an open drawer. */
+export function BehindMenu({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <div inert={useDrawerStatus() === 'open'} style={FILL}>
+      {children}
+    </div>
   );
 }
 

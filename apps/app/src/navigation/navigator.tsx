@@ -19,8 +19,10 @@ import { LeadingButtonContext } from '../ui/screen';
 import { palettes, type Scheme, useColors, useScheme } from '../ui/theme';
 import { useReducedMotion } from '../ui/use-reduced-motion';
 import { addressBar } from './address-bar';
+import { ArrivalFocus } from './arrival-focus';
 import { DrawerMenu } from './drawer-menu';
 import type { Link } from './link';
+import { BehindMenu } from './menu-focus';
 import type { DrawerRoutes, StackRoutes } from './routes';
 import * as screens from './screens';
 
@@ -84,9 +86,11 @@ function DrawerScreens(): ReactElement {
         overlayAccessibilityLabel: words.common.close,
       }}
       screenLayout={({ children, navigation: { openDrawer } }) => (
-        <Slot leading={{ icon: Menu, label: words.common.menu, onPress: () => openDrawer() }}>
-          {children}
-        </Slot>
+        <BehindMenu>
+          <Slot leading={{ icon: Menu, label: words.common.menu, onPress: () => openDrawer() }}>
+            {children}
+          </Slot>
+        </BehindMenu>
       )}
     >
       <Drawer.Screen name="Home" component={screens.HomeScreen} />
@@ -107,7 +111,10 @@ function Slot({
   return (
     <LeadingButtonContext value={leading}>
       <LastResort>
-        <Suspense fallback={<LoadingScreen />}>{children}</Suspense>
+        <Suspense fallback={<LoadingScreen />}>
+          {children}
+          <ArrivalFocus />
+        </Suspense>
       </LastResort>
     </LeadingButtonContext>
   );
