@@ -3,8 +3,10 @@ import { Toaster } from 'burnt/web';
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
 import type { ToastKind } from '../platform/toast.web';
+import './toaster.css';
 
-const BELOW_TOP_BAR = { top: 'calc(env(safe-area-inset-top) + 64px)' };
+/** The middle of the top bar is the one place where a toast hides neither a heading nor a button. */
+const IN_TOP_BAR = { top: 'calc(env(safe-area-inset-top) + 8px)', left: 0, right: 0 };
 
 // A root of its own keeps the toaster out of the first page load.
 const root = createRoot(document.body.appendChild(document.createElement('div')));
@@ -12,9 +14,10 @@ flushSync(() =>
   root.render(
     <Toaster
       position="top-center"
-      theme="system"
-      offset={BELOW_TOP_BAR}
-      mobileOffset={BELOW_TOP_BAR}
+      toastOptions={{ unstyled: true }}
+      visibleToasts={1}
+      offset={IN_TOP_BAR}
+      mobileOffset={IN_TOP_BAR}
     />,
   ),
 );

@@ -13,8 +13,8 @@ export const entry = {
   arrived: (name: string) => `${name} has arrived`,
 
   onboarding: {
-    title: 'What do friends call you?',
-    message: 'A name and an animal is all it takes. No account, no password.',
+    title: 'What do friends\ncall you?',
+    message: 'A name and an animal is all it takes.\nNo account, no password.',
   },
 
   notifications: {
@@ -46,13 +46,14 @@ export const entry = {
   join: {
     title: 'Join a meetup',
     code: 'Code',
-    hint: 'Type the six characters, or paste the link or the whole message.',
+    hint: 'Six characters. You can paste the whole invitation.',
     problems: {
       lookalike: 'Codes never contain 0, O, 1, I or L.',
       invalid: 'Codes have only letters and digits.',
       too_long: "That's more than a code. Paste just its six characters, or the link.",
     },
     looking: 'Finding the meetup…',
+    tagline: 'Know when, never where',
     invited: "You're invited",
     happeningNow: 'Happening now',
     liveSharing: 'The group sees your name, status and arrival time. Never where you are.',
@@ -61,7 +62,7 @@ export const entry = {
     changeAvatar: 'Change avatar',
     askForLink: 'Ask whoever invited you for a new link.',
     unreachable: "Can't load this invitation",
-    offline: "You're offline, or the server isn't answering.",
+    offline: 'Check your connection. It opens by itself once you are back online.',
     explore: 'Plan your own meetup',
   },
 
@@ -90,7 +91,7 @@ export const entry = {
     shareLink: 'Share link',
     invitationCopied: 'Invitation copied',
     copyFailed: "Couldn't copy. Select the text instead.",
-    anyoneCanJoin: 'Anyone with the code can join. No app or account needed.',
+    anyoneCanJoin: 'Anyone with the code can join, app or no app.',
     locked: 'This meetup is closed to new people, so the code lets nobody in.',
     gone: 'There is nothing to share',
     reach: {

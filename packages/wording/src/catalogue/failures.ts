@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@meetup-eta/core';
 
 export const failures = {
-  offline: 'This needs a connection. Nothing you typed is lost.',
+  offline: 'This needs a connection. Try again when you are back online.',
   invalid_request: "The server didn't accept that. Check what you entered.",
   too_soon: 'Pick a time at least 10 minutes from now.',
   too_far: 'Pick a time within the next 90 days.',

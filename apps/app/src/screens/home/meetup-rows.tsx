@@ -58,7 +58,7 @@ export function PastRow({ card }: { card: MeetupCard }): ReactElement {
       <ListRow
         strong
         title={card.name}
-        subtitle={`${words.group.ended} · ${card.when}`}
+        subtitle={`${words.group.ended} · ${card.whenForMe ?? card.when}`}
         trailing={
           <IconButton
             icon={X}

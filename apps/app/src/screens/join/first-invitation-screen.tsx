@@ -12,6 +12,7 @@ import { LoadingScreen } from '../../ui/loading-screen';
 import { useProfileForm } from '../../ui/profile-fields';
 import { Screen } from '../../ui/screen';
 import { ErrorState } from '../../ui/states';
+import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { space } from '../../ui/theme';
 import { useAction } from '../../use-action';
@@ -59,6 +60,9 @@ function Welcome({
   return (
     <Screen footer={<AcceptButton meetup={meetup} accept={accept} />}>
       <View style={styles.page}>
+        <Text variant="caption" color="muted" centered>
+          <Text variant="label">{words.common.appName}</Text> · {text.tagline}
+        </Text>
         <Invitation meetup={meetup} heading={1} />
         <AvatarChoice
           avatarId={form.avatarId}

@@ -43,5 +43,7 @@ export function usePreview(code: string | null): Preview {
     if (!isOffline) setAnswer((last) => (last?.failure?.code === 'offline' ? null : last));
   }, [isOffline]);
 
-  return { meetup: current?.meetup, failure: current?.failure, retry: () => setAnswer(null) };
+  // Offline, the request is still being retried, but a spinner would promise too much.
+  const failure = isWanted && isOffline ? new Failure('offline') : current?.failure;
+  return { meetup: current?.meetup, failure, retry: () => setAnswer(null) };
 }

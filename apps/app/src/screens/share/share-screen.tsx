@@ -15,7 +15,7 @@ import { copyText } from '../../platform/clipboard';
 import { shareText } from '../../platform/share';
 import { showToast } from '../../platform/toast';
 import { Banner } from '../../ui/banner';
-import { Button } from '../../ui/button';
+import { Button, ButtonRow, grow } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Footnote } from '../../ui/footnote';
 import { Screen } from '../../ui/screen';
@@ -66,10 +66,10 @@ function Invite({ meetup, onDone }: { meetup: Meetup; onDone: () => void }): Rea
     <Screen
       title={text.title}
       footer={
-        <>
-          <Button icon={Share} label={text.shareLink} onPress={shareLink} />
-          <Button kind="secondary" label={words.entry.openMeetup} onPress={onDone} />
-        </>
+        <ButtonRow>
+          <Button icon={Share} label={text.shareLink} style={grow} onPress={shareLink} />
+          <Button kind="secondary" label={words.entry.openMeetup} style={grow} onPress={onDone} />
+        </ButtonRow>
       }
     >
       <Text color="muted" style={styles.plan}>
