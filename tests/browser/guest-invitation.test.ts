@@ -1,0 +1,125 @@
+import jsQR from 'jsqr';
+import { PNG } from 'pngjs';
+import { expect, it } from 'vitest';
+import { notYetAskedForNotifications, startBrowserWorld } from '../support/browser';
+import { invite } from '../support/invitations';
+import {
+  acceptInvitation,
+  button,
+  createMeetup,
+  onboard,
+  see,
+  seeHeading,
+  seeText,
+  tap,
+} from '../support/pages';
+import { away } from '../support/places';
+import { startWiretap } from '../support/wiretap';
+
+const BUDGET = 250_000;
+
+/** Browsers trust loopback as they do HTTPS. Under any other name they ask for gzip alone. */
+async function openOnPlainHttp(world) {
+  const { proxy } = await startWiretap(world.url, { alias: 'meetup.lan' });
+  return world.openBrowser({ proxy, baseURL: 'http://meetup.lan' });
+}
+
+it('a cold link leads into the meetup with one field and one tap, and calls nobody else', async () => {
+  const env = { PHOTON_URL: 'https://search.invalid', MAP_STYLE_URL: 'https://map.invalid/style' };
+  const world = await startBrowserWorld({ env });
+  const { code, guests } = await invite(world, { note: 'Side door' });
+  const { proxy } = await startWiretap(world.url);
+  const page = await world.openBrowser({ proxy, at: away(3000) });
+  await page.addInitScript(notYetAskedForNotifications);
+  const origins = new Set();
+  page.context().on('request', (request) => origins.add(new URL(request.url()).origin));
+
+  await page.goto(`/join/${code.toLowerCase()}`);
+  await seeHeading(page, 'Harbor Noodle Bar');
+  await seeText(page, 'Side door');
+  expect(await page.getByText('Mara').count()).toBe(0);
+  await page.getByRole('textbox').fill('Sam');
+  await tap(page, 'Join now');
+  await expect.poll(guests).toMatchObject([{ displayName: 'Sam', status: 'waiting' }]);
+
+  await seeHeading(page, 'Know when to leave');
+  await tap(page, 'Not now');
+  await see(button(page, "I'm leaving"));
+  await see(page.locator('h1:focus'));
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
+  expect([...origins]).toEqual([world.url]);
+});
+
+it('the invitation is usable within its budget, even in gzip and with the font', async () => {
+  const world = await startBrowserWorld();
+  const { code } = await invite(world);
+  const page = await openOnPlainHttp(world);
+  // The rest of the app follows after a pause, which a slow machine must not bring forward.
+  await page.addInitScript(() =>
+    addEventListener('load', (event) => event.stopImmediatePropagation()),
+  );
+  await page.goto(`/join/${code}`);
+  await see(button(page, 'Join now'));
+  const loaded = await page.evaluate(async () => {
+    await document.fonts.ready;
+    return performance
+      .getEntries()
+      .filter((entry) => entry.transferSize)
+      .map((entry) => entry.toJSON());
+  });
+  expect(loaded.map(({ name }) => name).join()).toMatch(/(?=.*\.js)(?=.*\.woff2)/);
+  expect(loaded.reduce((sum, { transferSize }) => sum + transferSize, 0)).toBeLessThan(BUDGET);
+});
+
+it('on plain HTTP a guest still joins, and hears why there is no location', async () => {
+  const world = await startBrowserWorld();
+  const { code, guests } = await invite(world);
+  const page = await openOnPlainHttp(world);
+  await acceptInvitation(page, code, 'Sam');
+  await seeText(page, 'Browsers give it only to HTTPS pages');
+  await tap(page, "I'm leaving");
+  await expect.poll(guests).toMatchObject([{ status: 'on_the_way', etaAt: null }]);
+});
+
+it('a dead link says why, and an unreachable one comes back with the signal', async () => {
+  const world = await startBrowserWorld();
+  const { mara, id, code } = await invite(world);
+  const page = await world.openBrowser();
+  await page.route('**/meetups/preview', (route) => route.abort());
+  await page.goto(`/join/${code}`);
+  await seeHeading(page, "Can't load this invitation");
+  await page.unrouteAll();
+  await page.evaluate(() => dispatchEvent(new Event('online')));
+  await see(button(page, 'Join now'));
+
+  await mara.client.meetups.end(id);
+  await page.reload();
+  await seeHeading(page, 'This meetup has ended');
+  await page.goto('/join/O0O0O0');
+  expect(await seeHeading(page, 'No meetup with this code')).toBe(true);
+});
+
+it('the QR code holds the link, and Share warns that friends cannot open a local one', async () => {
+  const world = await startBrowserWorld();
+  const page = await world.openBrowser({ colorScheme: 'dark' });
+  await onboard(page, 'Mara');
+  const code = await createMeetup(page);
+  await page.goto(`${page.url()}/share`);
+  await seeText(page, "Friends can't open this link");
+  const { data, width, height } = PNG.sync.read(
+    await page.getByRole('img', { name: /QR code/ }).screenshot(),
+  );
+  const read = jsQR(data, width, height, { inversionAttempts: 'dontInvert' });
+  expect(read.data).toBe(`${world.url}/join/${code}`);
+});
+
+it("a link's preview is a wide picture, and the same for every meetup", async () => {
+  const world = await startBrowserWorld();
+  const { code } = await invite(world, { title: 'Surprise party' });
+  const pageAt = async (path) => (await fetch(world.url + path)).text();
+  const html = await pageAt(`/join/${code}`);
+  expect(html).toBe(await pageAt('/join/AAAAAA'));
+  const [, image] = /property="og:image" content="([^"]+)"/.exec(html);
+  const picture = PNG.sync.read(Buffer.from(await (await fetch(image)).arrayBuffer()));
+  expect(picture).toMatchObject({ width: 1200, height: 630 });
+});
