@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { Tables } from '../db/tables';
 import { Refusal } from '../refusal';
 import { openMeetup } from './change';
-import { recordOf } from './record-row';
+import { loadRecord } from './load';
 import type { StoredRecord } from './stored-meetup';
 
 /** The meetup that a typed or pasted code leads to. Every way of trying a code comes through here. */
@@ -26,15 +26,11 @@ function lookUp({ storage }: Context, code: string): Promise<Tables['codes'] | u
 async function recordBehind(context: Context, entry?: Tables['codes']): Promise<StoredRecord> {
   if (!entry || entry.replaced) throw new Refusal('unknown_code');
   const { storage, clock } = context;
-  const row = await storage.db
-    .selectFrom('meetups')
-    .selectAll()
-    .where('id', '=', entry.meetupId)
-    .executeTakeFirst();
-  if (row && !isOver(stateAt(row, clock.now()))) return recordOf(row);
-  if (!row?.repeatsWeekly) throw new Refusal('ended');
+  const record = entry.meetupId ? await loadRecord(storage.db, entry.meetupId) : undefined;
+  if (record && !isOver(stateAt(record, clock.now()))) return record;
+  if (!record?.repeatsWeekly) throw new Refusal('ended');
 
   // The minute job has yet to make next week's.
-  await storage.transaction((tx) => openMeetup(context, tx, row.id, null));
+  await storage.transaction((tx) => openMeetup(context, tx, record.id, null));
   return recordBehind(context, await lookUp(context, entry.code));
 }

@@ -1,41 +1,53 @@
 import type { MeetupId, ProfileId } from '@meetup-eta/core';
+import { prepared } from '../db/prepared';
 import type { Database } from '../db/tables';
 import { recordOf } from './record-row';
-import type { StoredMeetup } from './stored-meetup';
+import type { Member, StoredMeetup, StoredRecord } from './stored-meetup';
 
-export async function loadMeetup(db: Database, id: MeetupId): Promise<StoredMeetup | undefined> {
-  const [meetup] = await loadMeetups(db, [id]);
-  return meetup;
-}
+const selectMeetup = prepared((db, id: MeetupId) =>
+  db.selectFrom('meetups').selectAll().where('id', '=', id),
+);
 
-export async function loadMeetups(db: Database, ids: MeetupId[]): Promise<StoredMeetup[]> {
-  if (ids.length === 0) return [];
-  const rows = await db.selectFrom('meetups').selectAll().where('id', 'in', ids).execute();
-  const memberRows = await db
+const selectMembers = prepared((db, id: MeetupId) =>
+  db
     .selectFrom('memberships as m')
     .innerJoin('profiles', 'profiles.id', 'm.profileId')
     .leftJoin('live_status as s', (join) =>
       join.onRef('s.meetupId', '=', 'm.meetupId').onRef('s.profileId', '=', 'm.profileId'),
     )
-    .selectAll('m')
-    .select(['displayName', 'avatarId', 'status', 'etaAt', 'updatedAt', 'fromDevice'])
-    .where('m.meetupId', 'in', ids)
-    .orderBy('turn')
-    .execute();
+    .select(['m.profileId', 'savedAt', 'joinedLiveAt', 'turn', 'displayName', 'avatarId'])
+    .select(['status', 'etaAt', 'updatedAt', 'fromDevice'])
+    .where('m.meetupId', '=', id),
+);
 
-  const meetups = new Map<MeetupId, StoredMeetup>(
-    rows.map((row) => [row.id, { record: recordOf(row), members: [] }]),
-  );
-  for (const { meetupId, status, etaAt, updatedAt, fromDevice, ...member } of memberRows) {
+export async function loadRecord(db: Database, id: MeetupId): Promise<StoredRecord | undefined> {
+  const [row] = (await selectMeetup(db, id)).rows;
+  return row && recordOf(row);
+}
+
+export async function loadMeetup(db: Database, id: MeetupId): Promise<StoredMeetup | undefined> {
+  const record = await loadRecord(db, id);
+  if (!record) return undefined;
+  const members = (await selectMembers(db, id)).rows.map((row): Member => {
+    const { profileId, savedAt, joinedLiveAt, turn, displayName, avatarId, status, etaAt } = row;
     const live = status && {
       status,
       etaAt,
-      updatedAt: updatedAt ?? 0,
-      fromDevice: fromDevice ?? 0,
+      updatedAt: row.updatedAt ?? 0,
+      fromDevice: row.fromDevice ?? 0,
     };
-    meetups.get(meetupId)?.members.push({ ...member, live });
+    return { profileId, savedAt, joinedLiveAt, turn, displayName, avatarId, live };
+  });
+  return { record, members: members.sort((one, other) => one.turn - other.turn) };
+}
+
+export async function loadMeetups(db: Database, ids: MeetupId[]): Promise<StoredMeetup[]> {
+  const meetups: StoredMeetup[] = [];
+  for (const id of ids) {
+    const meetup = await loadMeetup(db, id);
+    if (meetup) meetups.push(meetup);
   }
-  return [...meetups.values()];
+  return meetups;
 }
 
 export async function meetupIdsOf(db: Database, profileId: ProfileId): Promise<MeetupId[]> {

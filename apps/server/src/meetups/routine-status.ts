@@ -1,10 +1,35 @@
-import type { Instant } from '@meetup-eta/core';
-import { type CompiledQuery, sql } from 'kysely';
+import type { Instant, MeetupId, ProfileId, Status } from '@meetup-eta/core';
+import { prepared } from '../db/prepared';
 import type { Database } from '../db/tables';
 import type { StatusWrite } from './store-statuses';
 
-/** Built once, since building it costs ten times as much as running it. */
-const templates = new WeakMap<object, CompiledQuery>();
+const updateIfRoutine = prepared(
+  (
+    db,
+    meetupId: MeetupId,
+    profileId: ProfileId,
+    status: Status,
+    etaAt: Instant | null,
+    updatedAt: Instant,
+    now: Instant,
+  ) =>
+    db
+      .updateTable('live_status')
+      .set({ status, etaAt, updatedAt, fromDevice: 1 })
+      .where('meetupId', '=', meetupId)
+      .where('profileId', '=', profileId)
+      .where('updatedAt', '<=', updatedAt)
+      .where('status', '!=', 'arrived')
+      .where(({ exists, selectFrom }) =>
+        exists(
+          selectFrom('meetups')
+            .select('id')
+            .whereRef('id', '=', 'live_status.meetupId')
+            .where('expiresAt', '>', now)
+            .where('movedAt', '<=', updatedAt),
+        ),
+      ),
+);
 
 /**
  * Stores a status that can change nothing but its own row, which nearly all do: from a participant
@@ -16,25 +41,6 @@ export async function storeRoutineStatus(
   now: Instant,
 ): Promise<boolean> {
   if (status === 'arrived') return false;
-  const parameters = [status, etaAt, updatedAt, meetupId, profileId, updatedAt, now, updatedAt];
-  const { numAffectedRows } = await db.executeQuery({ ...templateFor(db), parameters });
-  return numAffectedRows === 1n;
-}
-
-function templateFor(db: Database): CompiledQuery {
-  const { adapter } = db.getExecutor();
-  let template = templates.get(adapter);
-  if (!template) {
-    const slot = sql.val(null);
-    template = sql`
-      update live_status set status = ${slot}, "etaAt" = ${slot}, "updatedAt" = ${slot}, "fromDevice" = 1
-      where "meetupId" = ${slot} and "profileId" = ${slot}
-        and "updatedAt" <= ${slot} and status <> 'arrived'
-        and exists (
-          select 1 from meetups
-          where id = live_status."meetupId" and "expiresAt" > ${slot} and "movedAt" <= ${slot}
-        )`.compile(db);
-    templates.set(adapter, template);
-  }
-  return template;
+  const result = await updateIfRoutine(db, meetupId, profileId, status, etaAt, updatedAt, now);
+  return result.numAffectedRows === 1n;
 }

@@ -45,8 +45,9 @@ export class Room {
   }
 
   noteStatus(event: StatusEvent): void {
-    if (this.#statuses) this.#statuses.push(event);
-    else this.#statuses = [event];
+    this.#statuses ??= [];
+    // In a large group senders do hear their own status, so that one frame serves everyone.
+    this.#statuses.push(this.#isLarge ? { ...event, origin: undefined } : event);
   }
 
   noteChange(touched: Touched): void {
