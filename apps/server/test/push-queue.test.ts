@@ -115,6 +115,19 @@ describe.each(Object.keys(SERVICES))('an alert through %s', (name) => {
 });
 
 describe('an alert', () => {
+  test('goes back to the inbox when one server stalls on it and the next is refused', async () => {
+    const { server, options, apns, host, guest, meetup } = await setUp();
+    ok(await host.edit(meetup, { note: 'Side door' }));
+    for (const answer of ['silence', SERVICES.apns.refused]) apns.answerNext(answer);
+    server.clock.advance(HEAD_START);
+    await expect.poll(() => apns.requests).toBe(1);
+
+    const clock = new TestClock(server.clock.now() + 2 * MINUTE);
+    await (await TestServer.start(server.env, { ...options, clock })).pass(0);
+    expect(apns.requests).toBe(2);
+    expect(await guest.noticeKinds()).toEqual(['edited']);
+  });
+
   test('that says "it is live" is dropped once it no longer is', async () => {
     const { server, apns, host, meetup } = await setUp();
     for (const action of ['start', 'end']) ok(await host.act(meetup, action));

@@ -88,7 +88,7 @@ export interface Tables {
     noticeId: string | null;
     dueAt: Instant;
     attempts: number;
-    /** What a live view last showed. */
+    /** What a live view last showed, or the notice that an alert has taken from the inbox. */
     shown: string | null;
   };
 }

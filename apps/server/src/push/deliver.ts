@@ -6,6 +6,7 @@ import { loadMeetup } from '../meetups/load';
 import type { StoredMeetup } from '../meetups/stored-meetup';
 import { alertErrand } from './alert-errand';
 import type { Delivery, Errand, MeetupSource } from './delivery';
+import { returnToInbox, takeFromInbox } from './inbox';
 import { liveViewErrand } from './live-view-errand';
 import type { PushOutcome } from './services';
 
@@ -65,20 +66,11 @@ function claim({ storage, clock }: Context): Promise<Delivery[]> {
         .select(['profileId', 'target'])
         .where('id', '=', delivery.targetId)
         .executeTakeFirstOrThrow();
-      await countPush(db, delivery.noticeId, 1);
+      await takeFromInbox(db, delivery);
       deliveries.push({ ...delivery, profileId, target: JSON.parse(target) });
     }
     return deliveries;
   });
-}
-
-async function countPush(db: Database, noticeId: string | null, step: 1 | -1): Promise<void> {
-  if (!noticeId) return;
-  await db
-    .updateTable('inbox')
-    .set((column) => ({ pushes: column('pushes', '+', step) }))
-    .where('id', '=', noticeId)
-    .execute();
 }
 
 /** Sends what is to be sent, and gives back the step that records how it went. */
@@ -102,14 +94,15 @@ async function attempt(
 
 async function recordOutcome(
   db: Database,
-  { id, targetId, noticeId, attempts }: Delivery,
+  delivery: Delivery,
   { afterwards }: Errand,
   outcome: PushOutcome | undefined,
   now: number,
 ): Promise<void> {
+  const { id, targetId, attempts } = delivery;
   const row = db.updateTable('deliveries').where('id', '=', id);
   // The inbox is the fallback, unless another of the member's devices has had the push.
-  if (outcome?.kind !== 'sent') await countPush(db, noticeId, -1);
+  if (outcome?.kind !== 'sent') await returnToInbox(db, delivery);
 
   if (outcome?.kind === 'retry' && attempts + 1 < MAX_ATTEMPTS) {
     const backOff = Math.min(FIRST_BACK_OFF * 2 ** attempts, HOUR);

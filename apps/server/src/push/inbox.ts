@@ -1,6 +1,6 @@
 import type { Notice, ProfileId } from '@meetup-eta/core';
 import { chunksOf } from '../db/chunks';
-import type { Database } from '../db/tables';
+import type { Database, Tables } from '../db/tables';
 import type { PushSender } from './push-sender';
 
 const MAX_UNREAD = 100;
@@ -33,4 +33,31 @@ export async function unreadNotices(db: Database, profileId: ProfileId): Promise
     .limit(MAX_UNREAD)
     .execute();
   return rows.reverse().map(({ notice }) => JSON.parse(notice));
+}
+
+type QueuedAlert = Pick<Tables['deliveries'], 'id' | 'noticeId'>;
+
+export function takeFromInbox(db: Database, delivery: QueuedAlert): Promise<void> {
+  return countPush(db, delivery, 1);
+}
+
+export function returnToInbox(db: Database, delivery: QueuedAlert): Promise<void> {
+  return countPush(db, delivery, -1);
+}
+
+/** A delivery counts once, even when a second server takes it over from one that died. */
+async function countPush(db: Database, { id, noticeId }: QueuedAlert, step: 1 | -1): Promise<void> {
+  if (!noticeId) return;
+  const { numUpdatedRows } = await db
+    .updateTable('deliveries')
+    .set({ shown: step > 0 ? noticeId : null })
+    .where('id', '=', id)
+    .where('shown', step > 0 ? 'is' : 'is not', null)
+    .executeTakeFirst();
+  if (numUpdatedRows === 0n) return;
+  await db
+    .updateTable('inbox')
+    .set((column) => ({ pushes: column('pushes', '+', step) }))
+    .where('id', '=', noticeId)
+    .execute();
 }
