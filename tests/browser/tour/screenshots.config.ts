@@ -1,0 +1,6 @@
+import { defineConfig } from 'vitest.config.ts';
+import tests from '../../../vitest.config.ts';
+
+export default defineConfig({
+  test: { ...tests.test, include: ['tests/browser/tour/screenshots.ts'] },
+});
