@@ -1,18 +1,21 @@
-import type { LiveStatus, MeetupId, ProfileId } from '@meetup-eta/core';
+import { type LiveStatus, type MeetupId, type ProfileId, SECOND } from '@meetup-eta/core';
 import type { Resources } from '../context';
 import { asStored } from './status-rules';
 import type { StatusWrite } from './store-statuses';
 
-/** A batch of this size means that statuses come faster than they could be committed singly. */
-const CROWDED = 12;
-/** After such a batch the next waits this many milliseconds, so that more share its disk flush. */
+/** Up to this many statuses a second, each is committed as soon as it comes. */
+const CROWDED = 2000;
+/** Beyond it, commits are this many milliseconds apart, so that more share a disk flush. */
 const COMMIT_SPACING = 4;
+/** The milliseconds over which the pace is averaged. */
+const PACE_MEMORY = 100;
 const MAX_BATCH = 1000;
 
 /** The one way in for a status, from `PUT` or the socket. Gathers writes into shared commits. */
 export class StatusWriter {
   readonly #waiting: StatusWrite[] = [];
   #isRunning = false;
+  #pace = { perSecond: 0, at: 0 };
   #lastCommit: Promise<void> = Promise.resolve();
 
   constructor(
@@ -46,10 +49,18 @@ export class StatusWriter {
   readonly #run = async (): Promise<void> => {
     const size = this.#waiting.length;
     if (size > 0) await this.#commitNext();
-    if (size >= CROWDED && size < MAX_BATCH) setTimeout(this.#run, COMMIT_SPACING);
+    if (this.#paceWith(size) > CROWDED && size < MAX_BATCH) setTimeout(this.#run, COMMIT_SPACING);
     else if (this.#waiting.length > 0) setImmediate(this.#run);
     else this.#isRunning = false;
   };
+
+  /** Statuses a second of late, in real time. */
+  #paceWith(count: number): number {
+    const at = performance.now();
+    const remembered = this.#pace.perSecond * Math.exp((this.#pace.at - at) / PACE_MEMORY);
+    this.#pace = { perSecond: remembered + (count * SECOND) / PACE_MEMORY, at };
+    return this.#pace.perSecond;
+  }
 
   #commitNext(): Promise<void> {
     const batch = this.#waiting.splice(0, MAX_BATCH);

@@ -11,7 +11,7 @@ import type { Transaction } from '../db/storage';
 import { refusalFor } from '../failure';
 import { Refusal } from '../refusal';
 import { openAsMember } from './change';
-import { storeRoutineStatus } from './routine-status';
+import { storeRoutineStatuses } from './routine-statuses';
 import { save } from './save';
 import { afterMove } from './status-rules';
 import { membershipOf } from './stored-meetup';
@@ -38,7 +38,7 @@ export async function commitStatuses(context: Context, batch: StatusWrite[]): Pr
   }
 }
 
-/** Stores a batch in order, and gives back the writes that were refused. */
+/** Stores a batch, each member's writes in order, and gives back the writes that were refused. */
 async function storeStatuses(
   context: Context,
   tx: Transaction,
@@ -49,10 +49,15 @@ async function storeStatuses(
     'meetups',
     batch.map(({ meetupId }) => meetupId),
   );
-  const now = context.clock.now();
+  const routine = await storeRoutineStatuses(
+    context.storage.dialect,
+    tx.db,
+    batch,
+    context.clock.now(),
+  );
   for (const write of batch) {
     try {
-      if (await storeRoutineStatus(tx.db, write, now)) announce(tx, write);
+      if (routine.has(write)) announce(tx, write);
       else await storeByTheRules(context, tx, write);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
