@@ -37,6 +37,13 @@ const LINKS = [
   'https://maps.google.com/maps?q=loc:48.8583+2.2945&ll=48.1,2.1',
   'https://maps.google.com/?saddr=48.1,2.1&daddr=48.8583,2.2945',
   'https://consent.google.com/m?continue=https://www.google.com/maps/@48.8583,2.2945,11z&gl=DE',
+  'https://www.google.com/url?q=https://maps.google.com/?q%3D48.8583,2.2945&sa=D',
+  'https://l.facebook.com/l.php?u=https%3A%2F%2Fmaps.apple.com%2F%3Fll%3D48.8583%2C2.2945&h=AT',
+  'https://www.bing.com/maps?cp=48.1~2.1&sp=point.48.8583_2.2945_Tower',
+  'https://www.bing.com/maps?cp=48.8583~2.2945&lvl=16',
+  'https://yandex.com/maps/?ll=2.1%2C48.1&pt=2.2945%2C48.8583',
+  'https://osmand.net/map?pin=48.8583,2.2945#16/48.1/2.1',
+  'https://citymapper.com/directions?startcoord=48.1%2C2.1&endcoord=48.8583%2C2.2945',
   'https://maps.apple.com/place?coordinate=48.8583,2.2945&name=Eiffel%20Tower',
   'https://maps.apple.com/?ll=48.8583,2.2945&q=Eiffel+Tower&sll=48.1,2.1',
   'https://maps.apple.com/?saddr=48.1,2.1&daddr=48.8583,2.2945',
@@ -54,6 +61,12 @@ const LINKS = [
 ];
 
 const WRITTEN = [
+  ['POINT(2.2945 48.8583)', TOWER],
+  ['{"type": "Point", "coordinates": [151.2153,-33.8568]}', OPERA],
+  ['22° 57′ 07″ sud, 43° 12′ 38″ ouest', RIO],
+  ['48°51′30″ с. ш. 2°17′40″ в. д.', TOWER],
+  ['48.8583, 2.2945 West Gate', TOWER],
+  ['48.8583, 2.2945 sur la place', TOWER],
   ['48.8583, 2.2945', TOWER],
   ['48.8583 2.2945', TOWER],
   ['48.8583;2.2945', TOWER],

@@ -46,6 +46,17 @@ const indexes = [indexOf(PLACES)];
 const find = (text) => placesIn(lookUp(indexes, text));
 
 describe('search', () => {
+  it('finds the door of a postal address that has no commas', () => {
+    expect(find('12 Pier Row Eastport ME 04631 USA')[0].name).toBe('12 Pier Row');
+    expect(find('harbor noodle bar nowhere')).toEqual([]);
+  });
+
+  it('lists once what is mapped twice at one door', () => {
+    const hall = place('Beer Hall', '9 Pier Row');
+    const index = indexOf([hall, { ...hall, category: 'tourism', type: 'museum' }]);
+    expect(placesIn(lookUp([index], 'beer hall'))).toEqual([hall]);
+  });
+
   it('prefers, for a half-typed name, the spacing that was typed and then the commoner name', () => {
     const streets = ['Santa Rita', "Sant' Anna", 'Triq il-Qadi', 'Triq il-Qala', 'Triq il-Qala'];
     const index = indexOf(streets.map((name) => place(name, '', 'highway=residential')));

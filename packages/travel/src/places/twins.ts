@@ -17,8 +17,13 @@ export function isTwin(one: Place, other: Place): boolean {
   if (one === other) return true;
   if (one.name.length !== other.name.length) return false;
   if (one.name.toLowerCase() !== other.name.toLowerCase()) return false;
+  // A beer hall that is also mapped as a sight has the one door.
+  const sharesDoor = one.address === other.address && /\d/.test(one.address);
   const kind = kindOf(one);
-  return kind === kindOf(other) && getDistance(one, other) <= (SPREAD[kind] ?? USUAL_SPREAD);
+  return (
+    (sharesDoor || kind === kindOf(other)) &&
+    getDistance(one, other) <= (SPREAD[kind] ?? USUAL_SPREAD)
+  );
 }
 
 export function withoutTwins(places: Place[]): Place[] {

@@ -53,6 +53,23 @@ const WHOLE_PAIRS = [
   String.raw`(${SIGN}\d+\.\d+) ?, ?(${SIGN}\d+\.\d+) ?, ?-?\d+(?:\.\d+)?[zm]?`,
 ].map((pair) => new RegExp(String.raw`^[(\["@ ]*${pair}[)\]". ]*$`));
 
+/** WKT and GeoJSON put the longitude first. */
+const LONGITUDE_FIRST = new RegExp(
+  String.raw`(?:\bPOINT ?Z? ?\(|"coordinates" ?: ?\[) ?(${SIGN}\d+(?:\.\d+)?)(?: ?, ?| )(${SIGN}\d+(?:\.\d+)?)`,
+  'gi',
+);
+
+/** As Wikipedia's editions write them. They become small letters, which "West Gate" cannot misuse. */
+const HEMISPHERE_WORDS = Object.entries({
+  n: 'north|nord|norte|с\\. ?ш\\.',
+  s: 'south|sud|süd|sur|sul|ю\\. ?ш\\.',
+  e: 'east|est|este|leste|ost|в\\. ?д\\.',
+  w: 'west|ouest|oeste|ovest|з\\. ?д\\.',
+}).map(([letter, words]) => ({
+  letter,
+  pattern: new RegExp(String.raw`(?<=[\d°'"] ?)(?:${words})(?!\p{L})`, 'giu'),
+}));
+
 /** After a word it is punctuation. Elsewhere it may as well be a minus as a bullet. */
 const LOOSE_DASH = /(?:^|[\d,;:=(] ?)- \d{1,3}[.,]\d{3}/;
 
@@ -68,12 +85,12 @@ export function readCoordinates(original: string): Pasted | null {
   const text = respell(original);
   if (!/\d\D+\d/.test(text)) return null;
   if (LOOSE_DASH.test(text)) return problem('ambiguous');
-  return readLabelled(text) ?? readWhole(text) ?? readInMessage(text);
+  return readLongitudeFirst(text) ?? readLabelled(text) ?? readWhole(text) ?? readInMessage(text);
 }
 
 /** One spelling for each of the marks that keyboards and web pages have several of. */
 function respell(text: string): string {
-  return withLatinDigits(text)
+  const marked = withLatinDigits(text)
     .replace(/[º˚⁰]|&deg;|(?<=\d) ?deg(?:rees?)?\b/gi, '°')
     .replace(/[′’‘´`ʹʼ]|&#39;/g, "'")
     .replace(/[″”“ʺ]|''|&quot;/g, '"')
@@ -82,9 +99,16 @@ function respell(text: string): string {
     .replace(/[،、]/g, ',')
     .replace(/٫/g, '.')
     .replace(/\b(\d+)d ?(\d+)m ?([\d.,]+)s(?= ?[NSEW])/g, `$1°$2'$3"`)
-    .replace(/(?<=[\d°'"] ?)(north|south|east|west)\b/gi, (word) => word.charAt(0))
     .replace(/\s+/g, ' ')
     .trim();
+  return HEMISPHERE_WORDS.reduce(
+    (all, { pattern, letter }) => all.replace(pattern, letter),
+    marked,
+  );
+}
+
+function readLongitudeFirst(text: string): Pasted | null {
+  return onlyOne([...text.matchAll(LONGITUDE_FIRST)].map(([, lon, lat]) => readPair(lat, lon)));
 }
 
 function readLabelled(text: string): Pasted | null {

@@ -15,6 +15,10 @@ const READERS: [host: RegExp, read: Reader][] = [
   [/^maps\.apple(?:\.com)?$/, readApple],
   [/(?:^|\.)(?:openstreetmap|osm)\.[a-z]{2,3}$/, readOpenStreetMap],
   [/(?:^|\.)waze\.com$/, readWaze],
+  [/(?:^|\.)bing\.com$/, readBing],
+  [/(?:^|\.)yandex\.(?:com\.)?[a-z]{2,3}$/, readYandex],
+  [/^osmand\.net$/, (url) => pair(url.searchParams.get('pin'))],
+  [/^citymapper\.com$/, readCitymapper],
   [/^plus\.codes$/, (url) => readPlusCode(unescaped(url.pathname.slice(1)))],
 ];
 
@@ -24,7 +28,14 @@ export function readMapLink(url: URL): Pasted {
     return { kind: 'problem', problem: 'shortLink', shortLink };
   }
   const read = READERS.find(([host]) => host.test(url.hostname))?.[1];
-  return read?.(url) ?? problem('noPlaceInLink');
+  return read?.(url) ?? readWrapped(url) ?? problem('noPlaceInLink');
+}
+
+/** Mail filters, messengers and consent pages put the real link in a parameter of their own. */
+function readWrapped(url: URL): Pasted | null {
+  const get = parameterOf(url);
+  const wrapped = parseUrl(get('continue') ?? get('url') ?? get('u') ?? get('q') ?? '');
+  return wrapped && readMapLink(wrapped);
 }
 
 export function readGeoUri(uri: string): Pasted {
@@ -36,9 +47,6 @@ export function readGeoUri(uri: string): Pasted {
 
 function readGoogle(url: URL): Pasted | null {
   const get = parameterOf(url);
-  // A European's first visit stops at a consent page, which carries the link that was asked for.
-  const wrapped = parseUrl(get('continue') ?? '');
-  if (wrapped) return readMapLink(wrapped);
   if (!/^maps\./.test(url.hostname) && !url.pathname.startsWith('/maps')) return null;
 
   const [, , view, ...segments] = url.pathname.split('/').map((s) => unescaped(s, ' '));
@@ -86,6 +94,30 @@ function readOpenStreetMap(url: URL): Pasted | null {
 function readWaze(url: URL): Pasted | null {
   const get = parameterOf(url);
   return named(pair(get('ll') ?? get('to')?.replace(/^ll\./, '')), target(get('q')));
+}
+
+function readBing(url: URL): Pasted | null {
+  const get = parameterOf(url);
+  if (!url.pathname.startsWith('/maps') || get('rtp')) return null;
+  const pin = /^point\.([^_]+)_([^_]+)/
+    .exec(get('sp') ?? '')
+    ?.slice(1)
+    .join();
+  return pair(pin) ?? target(get('q') ?? get('where1')) ?? pair(get('cp')?.replace('~', ','));
+}
+
+/** Its longitude comes first. */
+function readYandex(url: URL): Pasted | null {
+  const get = parameterOf(url);
+  // A route's view may be centred on its sender.
+  if (get('rtext')) return null;
+  const lonLat = get('whatshere[point]') ?? get('poi[point]') ?? get('pt') ?? get('ll');
+  return pair(lonLat?.split(',', 2).reverse().join());
+}
+
+function readCitymapper(url: URL): Pasted | null {
+  const get = parameterOf(url);
+  return named(pair(get('endcoord')), target(get('endname')));
 }
 
 /** What a link asks for in so many words: coordinates with or without a label, a plus code or a name. */

@@ -16,26 +16,43 @@ export interface Match {
 const MAX_WORDS = 16;
 const MAX_WORD_LENGTH = 64;
 const MAX_PARTS = 6;
+/** As in "MD 21202 United States". */
+const MAX_WORDS_DROPPED = 4;
+/** In words: a number, a street and a town. */
+const SHORTEST_ADDRESS = 3;
 const UNKNOWN_HOUSE_PENALTY = 4;
 const REPEAT_PENALTY = 1.5;
 
-/** Best first. While nothing has every word, the query loses its last line or comma-separated part. */
+/** Best first. */
 export function search(indexes: readonly PlaceIndex[], text: string, limit: number): Match[] {
+  for (const [shortened, words] of everShorter(text).entries()) {
+    if (words.length > MAX_WORDS || words.some((word) => word.length > MAX_WORD_LENGTH)) continue;
+    const matches = matchAll(indexes, words, limit);
+    if (matches.length === 0) continue;
+    return shortened ? matches.map(({ place }) => ({ place, isLoose: true })) : matches;
+  }
+  return [];
+}
+
+/**
+ * What to search for until something has every word. An address ends in a state or country that
+ * the map may not name, so the text loses its last line or comma-separated part. Without those, an
+ * address (it has a number) loses its last word.
+ */
+function everShorter(text: string): string[][] {
   const parts = text
     .split(/[,\n،、，]/)
     .map(wordsOf)
     .filter((words) => words.length > 0)
     .slice(0, MAX_PARTS);
-  for (let count = parts.length; count > 0; count--) {
-    const words = parts.slice(0, count).flat();
-    if (words.length > MAX_WORDS || words.some((word) => word.length > MAX_WORD_LENGTH)) continue;
-    const matches = matchAll(indexes, words, limit);
-    if (matches.length === 0) continue;
-    return count === parts.length
-      ? matches
-      : matches.map(({ place }) => ({ place, isLoose: true }));
+  const [first = []] = parts;
+  const queries = parts.map((_, dropped) => parts.slice(0, parts.length - dropped).flat());
+  if (parts.length > 1) return queries;
+  for (let dropped = 1; dropped <= MAX_WORDS_DROPPED; dropped++) {
+    const words = first.slice(0, -dropped);
+    if (words.length >= SHORTEST_ADDRESS && /\d/.test(words.join())) queries.push(words);
   }
-  return [];
+  return queries;
 }
 
 function matchAll(indexes: readonly PlaceIndex[], words: string[], limit: number): Match[] {
