@@ -110,6 +110,7 @@ describe('leave-by', () => {
     await world.advance(3 * HOUR + 20 * MINUTE);
     expect(of(leaveByModel)).toEqual({
       label: 'Leave by',
+      line: 'Leave by 18:30',
       time: '18:30',
       sum: '25 min drive + 5 min buffer',
       basis: 'Estimated 3 h ago · approx.',

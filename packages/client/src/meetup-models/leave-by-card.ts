@@ -10,6 +10,8 @@ export interface LeaveByModel {
   label: string;
   /** Null while it is unavailable. */
   time: string | null;
+  /** Label and time in one: "Leave by 18:30 · your time". */
+  line: string | null;
   /** "25 min drive + 5 min buffer" */
   sum: string;
   /** "Estimated 2 h ago · approx." */
@@ -33,7 +35,7 @@ export function leaveByModel(client: Client, meetup: Meetup): LeaveByModel | nul
   if (leaveBy.kind !== 'known') {
     const sum = leaveBy.kind === 'estimating' ? wording.estimating : '';
     const hindrance = hindranceOf(client, leaveBy);
-    return { label: words.group.leaveBy, time: null, sum, basis: '', hindrance };
+    return { label: words.group.leaveBy, line: null, time: null, sum, basis: '', hindrance };
   }
 
   const { at, travelMinutes, bufferMinutes, approximate, estimatedAt } = leaveBy;
@@ -41,18 +43,18 @@ export function leaveByModel(client: Client, meetup: Meetup): LeaveByModel | nul
   const now = client.now();
   const time = format('time', at, formats);
   const isElsewhere = time !== format('time', at, { ...formats, timeZone: meetup.timeZone });
-  const label = [
-    words.group.leaveBy,
+  const qualifiers = [
     !isSameDay(at, meetup.startsAt, formats) && format('shortDay', at, formats),
     isElsewhere && wording.yourTime,
-  ];
+  ].filter(Boolean);
   const how = words.trip.byMode[client.trips.get(meetup.id).mode];
   const basis = [
     estimatedAt === null ? wording.typed : wording.estimated(ageOf(estimatedAt, now)),
     approximate && words.time.approx,
   ];
   return {
-    label: label.filter(Boolean).join(' · '),
+    label: [words.group.leaveBy, ...qualifiers].join(' · '),
+    line: [`${words.group.leaveBy} ${time}`, ...qualifiers].join(' · '),
     time,
     sum: wording.sum(words.time.minutes(travelMinutes), how, bufferMinutes),
     basis: now >= at + MINUTE ? wording.passed : basis.filter(Boolean).join(' · '),

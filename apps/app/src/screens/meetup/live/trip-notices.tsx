@@ -32,13 +32,6 @@ export function HindranceBanner({
 
 export function LeaveByBanner({ meetup }: { meetup: Meetup }): ReactElement | null {
   const leaveBy = leaveByModel(useClient(), meetup);
-  if (!leaveBy?.time) return null;
-  return (
-    <Banner
-      tone="accent"
-      icon={AlarmClock}
-      title={`${leaveBy.label} ${leaveBy.time}`}
-      message={leaveBy.sum}
-    />
-  );
+  if (!leaveBy?.line) return null;
+  return <Banner tone="accent" icon={AlarmClock} title={leaveBy.line} message={leaveBy.sum} />;
 }
