@@ -6,6 +6,7 @@ import { PbfWriter } from 'pbf';
 import { describe, expect, it } from 'vitest';
 import { HOMES, installTown, NOODLE_BAR } from '../../../../demo/town';
 import { Catalogue } from '../../src/regions/catalogue';
+import { computeField } from '../../src/regions/field/compute-field';
 import { openActor } from '../../src/regions/valhalla/embedded';
 import { COSTING } from '../../src/regions/valhalla/router';
 import { atKilometre, longRoad } from './long-road';
@@ -17,10 +18,12 @@ async function openTown() {
   return workshop;
 }
 
-function valhallaOf({ dataDir }) {
+function graphDirOf({ dataDir }) {
   const catalogue = new Catalogue(dataDir);
-  return openActor(catalogue.pathOf(catalogue.read().networks[0]));
+  return catalogue.pathOf(catalogue.read().networks[0]);
 }
+
+const valhallaOf = (workshop) => openActor(graphDirOf(workshop));
 
 async function routeSeconds(valhalla, mode, from, to) {
   const locations = [from, to].map(({ lat, lon }) => ({ lat, lon }));
@@ -87,6 +90,22 @@ describe('a field', () => {
       expect(approximate).toBe(false);
       expect(Math.abs(seconds / routed - 1)).toBeLessThan(0.03);
     }
+  });
+
+  it("still reaches two hours' drive, by main roads, where all roads are too many", async () => {
+    const workshop = openWorkshop();
+    await workshop.add('road', longRoad(260));
+    const [from, to] = [atKilometre(199), atKilometre(0)];
+    const travelWithin = async (edges) => {
+      const buildField = () => computeField([{ graphDir: graphDirOf(workshop) }], to, edges);
+      return (await travels({ buildField }, 'drive', [from], to))[0];
+    };
+    // Enough for the road alone, and not for its side streets too.
+    const { seconds, approximate } = await travelWithin(1200);
+    const routed = await routeSeconds(valhallaOf(workshop), 'drive', from, to);
+    expect(approximate).toBe(false);
+    expect(Math.abs(seconds / routed - 1)).toBeLessThan(0.03);
+    expect((await travelWithin(300)).approximate).toBe(true);
   });
 
   it('is the same bytes each time', async () => {

@@ -2,8 +2,9 @@ import { totalmem } from 'node:os';
 import type { Destination } from '@meetup-eta/core';
 import { ROUTED_MODES, type RoutedMode } from '@meetup-eta/travel';
 import { type Grids, writeField } from '@meetup-eta/travel/field';
-import type { Expansion } from '../valhalla/expansion';
-import { expandFrom, type RoadSource } from '../valhalla/router';
+import type { Edge, Expansion } from '../valhalla/expansion';
+import { withMainRoads } from '../valhalla/main-roads';
+import { expandFrom, type RoadSource, type Router, routerFor } from '../valhalla/router';
 import { drawRoads } from './draw-roads';
 
 const REACH_MINUTES = 120;
@@ -17,37 +18,57 @@ const BYTES_PER_EDGE = 700;
 const MEMORY = Math.min(totalmem(), process.constrainedMemory() || Number.POSITIVE_INFINITY);
 const EDGE_BUDGET = Math.min(3_000_000, MEMORY / 2 / BYTES_PER_EDGE);
 
+interface Search {
+  expansion: Expansion | null;
+  /** Whether the budget ended it short of two hours. */
+  isCutShort: boolean;
+}
+
 /** The field from the first source that has a road near the destination, or null if none has. */
 export async function computeField(
   sources: RoadSource[],
   destination: Destination,
+  edgeBudget: number = EDGE_BUDGET,
 ): Promise<Uint8Array | null> {
   for (const source of sources) {
+    const router = routerFor(source);
     const grids: Grids = { drive: [], cycle: [], walk: [] };
     for (const mode of ROUTED_MODES) {
-      const expansion = await expandWithinBudget(source, destination, mode);
-      if (expansion) grids[mode] = drawRoads(destination, expansion.edges());
+      const search = (roads: Router): Promise<Search> =>
+        searchWithin(edgeBudget, roads, destination, mode);
+      const searches = [await search(router)];
+      // From afar, drivers come by main roads, and cells are wide enough to hold one.
+      if (searches[0]?.isCutShort && mode === 'drive' && 'graphDir' in source) {
+        searches.push(await withMainRoads(source.graphDir, destination, search));
+      }
+      grids[mode] = drawRoads(destination, edgesOf(searches));
     }
     if (ROUTED_MODES.some((mode) => grids[mode].length > 0)) return writeField(destination, grids);
   }
   return null;
 }
 
+function* edgesOf(searches: Search[]): Generator<Edge> {
+  for (const { expansion } of searches) yield* expansion?.edges() ?? [];
+}
+
 /** Searches as far as the budget allows, taking the edges to grow with the square of the reach. */
-async function expandWithinBudget(
-  source: RoadSource,
+async function searchWithin(
+  edgeBudget: number,
+  router: Router,
   destination: Destination,
   mode: RoutedMode,
-): Promise<Expansion | null> {
+): Promise<Search> {
   let reach = REACH_MINUTES;
   for (const minutes of TRIAL_MINUTES[mode]) {
     if (minutes >= reach) break;
-    const trial = await expandFrom(source, destination, mode, minutes);
+    const trial = await expandFrom(router, destination, mode, minutes);
     const foundEveryRoad = !trial || trial.longestSeconds < minutes * 60;
-    if (foundEveryRoad) return trial;
-    const growth = Math.sqrt(EDGE_BUDGET / trial.edgeCount);
+    if (foundEveryRoad) return { expansion: trial, isCutShort: false };
+    const growth = Math.sqrt(edgeBudget / trial.edgeCount);
     reach = Math.min(REACH_MINUTES, (minutes + OVERSHOOT_MINUTES) * growth - OVERSHOOT_MINUTES);
-    if (reach <= minutes) return trial;
+    if (reach <= minutes) return { expansion: trial, isCutShort: true };
   }
-  return expandFrom(source, destination, mode, Math.floor(reach));
+  const expansion = await expandFrom(router, destination, mode, Math.floor(reach));
+  return { expansion, isCutShort: reach < REACH_MINUTES };
 }

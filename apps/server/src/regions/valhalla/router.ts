@@ -6,6 +6,8 @@ import { EXPANSION_PROPERTIES, Expansion, errorCodeIn } from './expansion';
 /** Where roads come from: a graph on this machine, or a Valhalla server. */
 export type RoadSource = { graphDir: string } | { url: string };
 
+export type Router = Pick<Actor, 'expansion'>;
+
 export const COSTING: Record<RoutedMode, string> = {
   drive: 'auto',
   cycle: 'bicycle',
@@ -19,7 +21,7 @@ const NO_ROAD_CODES = new Set<unknown>([170, 171]);
 
 /** Every road within `minutes` of the destination, or null where no road is near it. */
 export async function expandFrom(
-  source: RoadSource,
+  router: Router,
   { lat, lon }: Destination,
   mode: RoutedMode,
   minutes: number,
@@ -36,9 +38,7 @@ export async function expandFrom(
     format: 'pbf',
   };
   try {
-    const answer =
-      'url' in source ? askServer(source.url, query) : actorFor(source.graphDir).expansion(query);
-    return new Expansion(await answer);
+    return new Expansion(await router.expansion(query));
   } catch (error) {
     if (NO_ROAD_CODES.has((error as { code?: unknown }).code)) return null;
     throw error;
@@ -47,7 +47,9 @@ export async function expandFrom(
 
 const actors = new Map<string, Actor>();
 
-function actorFor(graphDir: string): Actor {
+export function routerFor(source: RoadSource): Router {
+  if ('url' in source) return { expansion: (query) => askServer(source.url, query) };
+  const { graphDir } = source;
   const actor = actors.get(graphDir) ?? openActor(graphDir);
   actors.set(graphDir, actor);
   return actor;
