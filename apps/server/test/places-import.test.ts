@@ -219,10 +219,16 @@ describe('places from a JSON file', () => {
     ['', 'must hold a list'],
     [clean.slice(0, -20), 'cut short'],
     [clean.replace('},', '}'), 'not valid JSON after place 1'],
+    [clean.replace(/\]\s*$/, ',]'), 'A comma too many'],
     [Buffer.from(clean, 'latin1'), 'not in UTF-8'],
     [Buffer.from(`\ufeff${clean}`, 'utf16le'), 'not in UTF-8'],
   ])('names the cause of fault %#', async (content, cause) => {
     expect(await refusalOf('places.json', content)).toContain(cause);
+  });
+
+  it("shows people a file's name as a title", async () => {
+    const { areas } = await importFile('places.json', clean, { regionName: 'new-york' });
+    expect(areas).toMatchObject([{ name: 'New York', region: 'new-york' }]);
   });
 
   it('imports or explains whatever a field holds', async () => {

@@ -22,12 +22,16 @@ export interface ExtractedPlaces {
 export async function extractPlaces(extraction: Extraction): Promise<ExtractedPlaces> {
   const { source, outDir, regionName: region, onProgress } = extraction;
   const fromOpenStreetMap = !/\.json$/i.test(source);
+  const title = titleOf(region);
   const spool = new PlaceSpool();
   try {
-    await (fromOpenStreetMap ? spoolOsmPlaces : spoolJsonPlaces)(extraction, spool);
+    await (fromOpenStreetMap ? spoolOsmPlaces : spoolJsonPlaces)(
+      { ...extraction, regionName: title },
+      spool,
+    );
     await mkdir(outDir, { recursive: true });
     const areas: Area[] = [];
-    for (const { name, towns } of planAreas(spool.towns(), region)) {
+    for (const { name, towns } of planAreas(spool.towns(), title)) {
       const places = spool.placesIn(towns);
       const pack = writePlacePack({ area: name, region, fromOpenStreetMap, places });
       const id = createHash('sha256').update(pack).digest('hex').slice(0, 20);
@@ -40,4 +44,10 @@ export async function extractPlaces(extraction: Extraction): Promise<ExtractedPl
   } finally {
     spool.close();
   }
+}
+
+/** A name taken from a file, as people should read it: "new-york" is "New York". */
+function titleOf(name: string): string {
+  if (name !== name.toLowerCase()) return name;
+  return name.replace(/[-_]+/g, ' ').replace(/(?<=^| )\p{L}/gu, (first) => first.toUpperCase());
 }

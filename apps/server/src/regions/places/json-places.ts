@@ -112,6 +112,11 @@ function explained(error: unknown, name: string, count: number): unknown {
   // The parser's errors have no code. A full disk's has.
   if (code || error instanceof SourceError) return error;
   const where = count > 0 ? ` after place ${count}` : '';
-  const fault = message.replace(/ (?:at chunk position|in state) .*/, '');
+  const fault = message
+    .replace(/ (?:at chunk position|in state) .*/, '')
+    .replace(
+      /Unexpected RIGHT_BRAC\w+ \((".")\)/,
+      'A comma too many, or something missing, before $1',
+    );
   return new SourceError(`${name} is not valid JSON${where}: ${fault}.`);
 }
