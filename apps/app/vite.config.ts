@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import react from '@vitejs/plugin-react';
 import subsetFont from 'subset-font';
@@ -75,12 +76,22 @@ const narrowFont: Plugin = {
   },
 };
 
+/** Vite lists the licences of scripts only. */
+const fontLicence: Plugin = {
+  name: 'font-licence',
+  generateBundle() {
+    const source = readFileSync(here('../../node_modules/@fontsource-variable/inter/LICENSE'));
+    this.emitFile({ type: 'asset', fileName: 'inter-licence.txt', source });
+  },
+};
+
 export default defineConfig(({ mode }) => ({
   root: here('.'),
   plugins: [
     react(),
     withoutNativeScreens,
     narrowFont,
+    fontLicence,
     installable,
     // The server fills in the page's origin, so it compresses that one file itself.
     compression({ algorithms: ['gzip', 'brotliCompress'], include: /\.(js|mjs|css|json|svg)$/ }),
