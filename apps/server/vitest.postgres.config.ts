@@ -8,7 +8,7 @@ export default defineConfig({
   test: {
     ...base.test,
     include: ['test/**/*.test.ts', 'test/postgres/*.postgres.ts'],
-    // These open no database.
+    // Nothing in these reads or writes the database.
     exclude: ['test/regions/**', 'test/places-*'],
   },
 });

@@ -1,6 +1,6 @@
-export { type AlertMessage, type LiveViewMessage, lifetimeOf, type PushMessage } from './message';
+export { type AlertMessage, lifetimeOf, type PushMessage } from './message';
 export type { PushNetwork } from './network';
 export type { PushOutcome } from './outcome';
 export { createPushServices, PUSH_TIMEOUT, type PushServices } from './push-services';
-export { type PushSettings, pushSettings } from './settings';
-export { generateWebPushKeys, type WebPushKeys } from './web-push';
+export { pushSettings } from './settings';
+export { generateWebPushKeys } from './web-push';
