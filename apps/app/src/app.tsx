@@ -3,10 +3,10 @@ import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
 import { ClientContext, useClient, useModel } from './client-context';
 import { markEvent } from './feedback';
 import { Frame } from './frame';
-import { ArrivalFocus } from './navigation/arrival-focus';
 import { FollowLinkContext } from './navigation/follow-link';
 import { Navigator } from './navigation/lazy-navigator';
 import { type Link, otherServerOf, readLink } from './navigation/link';
+import { recoverFocus } from './navigation/recover-focus';
 import { watchLinks } from './platform/links';
 import { FirstInvitationScreen } from './screens/join/first-invitation-screen';
 import {
@@ -14,7 +14,6 @@ import {
   shouldExplainNotifications,
 } from './screens/onboarding/notifications-screen';
 import { OnboardingScreen } from './screens/onboarding/onboarding-screen';
-import { LoadingScreen } from './ui/loading-screen';
 import { OfflineContext } from './ui/screen';
 
 const LinkQuestion = lazy(async () => ({
@@ -58,6 +57,10 @@ function Journey({ initialUrl }: Pick<AppProps, 'initialUrl'>): ReactElement {
     [client],
   );
 
+  useEffect(() => {
+    if (stage === 'notifications') recoverFocus();
+  }, [stage]);
+
   // The identity was deleted in Settings.
   if (stage !== 'welcome' && !client.identity.profile) {
     setStage('welcome');
@@ -90,10 +93,7 @@ function Journey({ initialUrl }: Pick<AppProps, 'initialUrl'>): ReactElement {
   return (
     <OfflineContext value={isOffline}>
       <FollowLinkContext value={setLink}>
-        <Suspense fallback={<LoadingScreen />}>
-          {screen()}
-          <ArrivalFocus key={stage} />
-        </Suspense>
+        {screen()}
         <Suspense>
           {question && (
             <LinkQuestion

@@ -1,8 +1,4 @@
-import { lazy } from 'react';
+import { onDemand } from './on-demand';
 
 /** Navigation and every screen in it stay out of an invitation's first page load. */
-export function loadNavigator(): Promise<typeof import('./navigator')> {
-  return import('./navigator');
-}
-
-export const Navigator = lazy(async () => ({ default: (await loadNavigator()).Navigator }));
+export const Navigator = onDemand(async () => (await import('./navigator')).Navigator);

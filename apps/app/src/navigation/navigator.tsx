@@ -11,15 +11,14 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Menu from 'lucide-react-native/icons/menu';
-import { type ReactElement, type ReactNode, Suspense, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { LastResort } from '../last-resort';
+import { HomeScreen } from '../screens/home/home-screen';
 import type { IconButtonProps } from '../ui/icon-button';
-import { LoadingScreen } from '../ui/loading-screen';
 import { LeadingButtonContext } from '../ui/screen';
 import { palettes, type Scheme, useColors, useScheme } from '../ui/theme';
 import { useReducedMotion } from '../ui/use-reduced-motion';
 import { addressBar } from './address-bar';
-import { ArrivalFocus } from './arrival-focus';
 import { DrawerMenu } from './drawer-menu';
 import type { Link } from './link';
 import { BehindMenu } from './menu-focus';
@@ -93,7 +92,7 @@ function DrawerScreens(): ReactElement {
         </BehindMenu>
       )}
     >
-      <Drawer.Screen name="Home" component={screens.HomeScreen} />
+      <Drawer.Screen name="Home" component={HomeScreen} />
       <Drawer.Screen name="Calendar" component={screens.CalendarScreen} />
       <Drawer.Screen name="Settings" component={screens.SettingsScreen} />
     </Drawer.Navigator>
@@ -110,12 +109,7 @@ function Slot({
 }): ReactElement {
   return (
     <LeadingButtonContext value={leading}>
-      <LastResort>
-        <Suspense fallback={<LoadingScreen />}>
-          {children}
-          <ArrivalFocus />
-        </Suspense>
-      </LastResort>
+      <LastResort>{children}</LastResort>
     </LeadingButtonContext>
   );
 }

@@ -1,6 +1,7 @@
 import { createRoot } from 'react-dom/client';
 import { watchInstallOffer } from '../guest/guest-state';
-import { loadNavigator } from '../navigation/lazy-navigator';
+import { Navigator } from '../navigation/lazy-navigator';
+import * as screens from '../navigation/screens';
 import { Root } from '../root';
 import { handleKey } from './keyboard';
 import { SingleTab } from './single-tab';
@@ -32,10 +33,13 @@ const firstScreenIsUp = new Promise<void>((resolve) => {
 
 firstScreenIsUp
   .then(async () => {
-    await loadNavigator();
+    await Promise.all([Navigator.preload(), screens.MeetupScreen.preload()]);
     if (!('serviceWorker' in navigator)) return;
     const { keepUpToDate } = await import('./updates');
     await keepUpToDate(() => untouched);
+    // A browser remembers a failed import, so the others wait until none of them can fail.
+    await navigator.serviceWorker.ready;
+    for (const screen of Object.values(screens)) await screen.preload();
   })
   // The app works without any of it, and the next visit tries again.
   .catch(() => {});
