@@ -109,7 +109,16 @@ describe('the picker', () => {
     await button('Create').click();
     await sees('Search unavailable');
     await search('reykjavik');
+    await sees('Other ways to find it');
     await button(/^Reykjavík/).click();
+
+    await button('Change destination').click();
+    await search('akureyri');
+    await sees('Other ways to find it');
+    await page.unrouteAll();
+    await button('Try again').click();
+    await sees(/^Akureyri/);
+    await button('Back').click();
     expect(await create()).toMatchObject({ destName: 'Reykjavík' });
   });
 

@@ -52,10 +52,13 @@ export function formModel(draft: Draft, { now, formats, editing }: Situation): F
   const isWithinTheHour = startsAt <= now + LIVE_BEFORE_START;
   const isLive = editing?.state === 'live';
   const movesStart = setsStart && !problem;
+  const movesPlace = editing && !isSamePlace(destinationOf(editing), draft.place);
+  const staysWeekly = editing?.repeatsWeekly && draft.repeatsWeekly;
   const consequences = [
     movesStart && isWithinTheHour && !isLive && words.plan.liveAtOnce,
     movesStart && !isWithinTheHour && isLive && words.plan.postponed,
-    isLive && !isSamePlace(destinationOf(editing), draft.place) && words.plan.moved,
+    isLive && movesPlace && words.plan.moved,
+    staysWeekly && (movesStart || movesPlace) && words.plan.laterWeeks,
   ];
 
   return {
@@ -67,7 +70,7 @@ export function formModel(draft: Draft, { now, formats, editing }: Situation): F
     firstDay: wallTimeAt(now, timeZone),
     lastDay: wallTimeAt(now + PLAN_AHEAD.max, timeZone),
     startProblem: problem && words.failures[problem],
-    consequences: consequences.filter((each) => each !== false),
+    consequences: consequences.filter((each) => typeof each === 'string'),
     invalidField: problem ? 'start' : invalidText(draft),
   };
 }

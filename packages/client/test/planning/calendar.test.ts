@@ -2,7 +2,7 @@ import { HOUR } from '@meetup-eta/core';
 import { describe, expect, it } from 'vitest';
 import { AT_NOODLE_BAR } from '../../../../tests/support/places';
 import { startWorld } from '../../../../tests/support/start-world';
-import { calendarModel } from '../../src/planning';
+import { calendarModel, readDay } from '../../src/planning';
 
 const [SUNDAY, MONDAY, SATURDAY] = [0, 1, 6];
 const MARCH = { year: 2027, month: 3, day: 1 };
@@ -37,7 +37,7 @@ describe('the calendar', () => {
     const { show } = await calendarWith('2027-03-20T02:30:00Z');
     expect(marked(show(MARCH))).toEqual([20]);
     expect(show({ ...MARCH, day: 20 }).selected.plans).toMatchObject([
-      { time: '02:30', details: [expect.stringMatching(/19 March, 22:30 local time$/)] },
+      { time: '02:30', details: [expect.stringMatching(/19 March, 22:30 local\stime$/)] },
     ]);
   });
 
@@ -59,6 +59,20 @@ describe('the calendar', () => {
     await client.meetups.create({ ...AT_NOODLE_BAR, mode: 'now' });
     expect(marked(show(null))).toEqual([9]);
     expect(show(null).selected.plans).toMatchObject([{ id: ids[0], isLive: true }]);
+  });
+
+  it('offers to plan for the selected day, unless it is past or too far off', async () => {
+    const { show } = await calendarWith();
+    expect(show(null).create).toEqual({ label: 'Plan for 8 January', on: '2027-01-08' });
+    expect(readDay(show(MARCH).create.on)).toEqual(MARCH);
+    expect(show({ year: 2027, month: 1, day: 7 }).create).toEqual({ label: 'Plan a meetup' });
+    expect(show({ year: 2027, month: 4, day: 9 }).create).toEqual({ label: 'Plan a meetup' });
+    expect([undefined, 'soon', '2027-13-01', '12'].map((text) => readDay(text))).toEqual([
+      null,
+      null,
+      null,
+      null,
+    ]);
   });
 
   it("turns to a month's first plan, to today, or to the first", async () => {

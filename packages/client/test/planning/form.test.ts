@@ -6,6 +6,7 @@ import {
   createFrom,
   draftAgain,
   draftOf,
+  draftOn,
   formModel,
   hasChanged,
   newDraft,
@@ -80,6 +81,18 @@ describe('the start', () => {
     expect(newDraft(PUB, NOW).start).toEqual(wall('2027-01-08 19:00'));
     expect(newDraft(PUB, NOW + 6 * HOUR).start).toEqual(wall('2027-01-09 19:00'));
     expect(newDraft(PUB, NOW + 11.5 * HOUR).start).toEqual(wall('2027-01-09 19:00'));
+  });
+
+  it('is the evening of a day chosen in the calendar, or the next hour that can still be planned', () => {
+    const today = { year: 2027, month: 1, day: 8 };
+    const startAt = (now) => draftOn(today, PUB, Date.parse(now)).start;
+    expect(draftOn({ ...today, day: 12 }, DINER, NOW)).toMatchObject({
+      mode: 'scheduled',
+      start: wall('2027-01-12 19:00'),
+    });
+    expect(startAt('2027-01-08T18:50Z')).toEqual(wall('2027-01-08 19:00'));
+    expect(startAt('2027-01-08T18:51Z')).toEqual(wall('2027-01-08 20:00'));
+    expect(startAt('2027-01-08T23:20Z')).toEqual(wall('2027-01-09 00:00'));
   });
 
   it('warns that a plan within the hour is live at once', () => {
@@ -166,6 +179,18 @@ describe('editing', () => {
     expect(model({ ...opened, mode: 'scheduled' }, meetup()).consequences).toEqual([
       expect.stringContaining('stops being live'),
     ]);
+  });
+
+  it('says that later weeks follow a weekly meetup to its new time', async () => {
+    const { meetup } = await hosting({
+      ...scheduled(PUB, '2027-01-10 19:00'),
+      repeatsWeekly: true,
+    });
+    const opened = draftOf(meetup(), NOW);
+    const later = { ...opened, start: wall('2027-01-10 20:00') };
+    expect(model(opened, meetup()).consequences).toEqual([]);
+    expect(model(later, meetup()).consequences).toEqual([expect.stringContaining('weeks after')]);
+    expect(model({ ...later, repeatsWeekly: false }, meetup()).consequences).toEqual([]);
   });
 
   it('is for the host, until the meetup ends', async () => {

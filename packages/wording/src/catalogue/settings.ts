@@ -80,7 +80,7 @@ export const settings = {
     action: 'Delete local data and identity',
     question: 'Delete everything?',
     explained:
-      'Your name, meetups, favorites and recents go from this device and the server. Meetups you host are handed over or ended. This cannot be undone.',
+      'Your name and meetups go from this device and the server, and your saved places from this device. Meetups you host are handed over or ended. This cannot be undone.',
     offline: "You're offline, so the server's part follows once it can be reached.",
     confirm: 'Delete',
   },

@@ -31,15 +31,7 @@ export function CalendarScreen(): ReactElement {
   useEffect(recoverFocus, [chosen]);
 
   return (
-    <Screen
-      footer={
-        <Button
-          icon={Plus}
-          label={create.label}
-          onPress={() => navigation.navigate('Create', create.on ? { on: create.on } : undefined)}
-        />
-      }
-    >
+    <Screen>
       <View style={styles.title}>
         <Text variant="title" heading={1}>
           {words.common.calendar}
@@ -93,6 +85,12 @@ export function CalendarScreen(): ReactElement {
           )}
         </ListCard>
       </Section>
+      <Button
+        icon={Plus}
+        label={create.label}
+        onPress={() => navigation.navigate('Create', create.on ? { on: create.on } : undefined)}
+        style={styles.create}
+      />
     </Screen>
   );
 }
@@ -108,4 +106,6 @@ const styles = StyleSheet.create({
     marginBottom: -space.sm,
   },
   monthName: { flex: 1 },
+  // Not the screen's footer, which on a small phone would cover the day's plans.
+  create: { marginTop: 'auto' },
 });

@@ -39,8 +39,10 @@ export function DetailsStep(props: DetailsStepProps): ReactElement {
     else if (invalidField !== 'start') inputs[invalidField].current?.focus();
   }
 
+  const isBackOnline = submit.failure === words.failures.offline && !isOffline;
+  const whyNotSaved = isBackOnline ? words.plan.backOnline : submit.failure;
   // The date may be scrolled out of sight, so a refused tap is also answered beside the button.
-  const failure = wasRefused && model.startProblem ? words.plan.checkStart : submit.failure;
+  const failure = wasRefused && model.startProblem ? words.plan.checkStart : whyNotSaved;
   const label = editing ? words.common.save : words.plan.create;
 
   return (
@@ -49,18 +51,18 @@ export function DetailsStep(props: DetailsStepProps): ReactElement {
       footer={
         <>
           <FailureBanner failure={failure} />
+          {isOffline && !failure && (
+            <Banner
+              tone="warning"
+              icon={WifiOff}
+              message={editing ? words.plan.offlineEdit : words.plan.offlineCreate}
+            />
+          )}
           <Button label={label} busy={submit.busy} onPress={trySubmit} />
         </>
       }
     >
       <View style={styles.form}>
-        {isOffline && !failure && (
-          <Banner
-            tone="warning"
-            icon={WifiOff}
-            message={editing ? words.plan.offlineEdit : words.plan.offlineCreate}
-          />
-        )}
         <PlaceCard
           place={draft.place}
           onChange={() => onOpen('picker')}

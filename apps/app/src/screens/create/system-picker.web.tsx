@@ -41,6 +41,8 @@ export function SystemPicker(props: SystemPickerProps): ReactElement {
 
 const box: CSSProperties = {
   appearance: 'none',
+  // The focus ring lies on the border, as a text field's does.
+  outlineOffset: -1,
   boxSizing: 'border-box',
   minWidth: '100%',
   maxWidth: '100%',

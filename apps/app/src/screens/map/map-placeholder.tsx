@@ -4,8 +4,8 @@ import Svg, { Circle } from 'react-native-svg';
 import { space, themedStyles, useColors } from '../../ui/theme';
 import { Pin } from './pin';
 
-const RINGS = [44, 92, 148, 212, 284];
-const REACH = 290;
+const RINGS = [40, 60, 82];
+const REACH = 83;
 
 /** The pin in its rings, where a map is still to come or cannot be had. */
 export function MapPlaceholder({ children }: { children: ReactNode }): ReactElement {
@@ -14,7 +14,7 @@ export function MapPlaceholder({ children }: { children: ReactNode }): ReactElem
   return (
     <View style={styles.placeholder}>
       <View style={styles.mark}>
-        <View aria-hidden style={styles.rings}>
+        <View aria-hidden>
           <Svg width={2 * REACH} height={2 * REACH}>
             {RINGS.map((r, index) => (
               <Circle
@@ -24,7 +24,6 @@ export function MapPlaceholder({ children }: { children: ReactNode }): ReactElem
                 r={r}
                 fill={index === 0 ? colors.accentTint : 'none'}
                 stroke={index === 0 ? 'none' : colors.hairline}
-                opacity={1 - index * 0.18}
               />
             ))}
           </Svg>
@@ -47,7 +46,11 @@ const useStyles = themedStyles((colors) => ({
     padding: space.xl,
     backgroundColor: colors.card,
   },
-  mark: { width: 96, height: 96, marginBottom: space.sm },
-  rings: { position: 'absolute', top: 48 - REACH, left: 48 - REACH, pointerEvents: 'none' },
-  pin: { ...StyleSheet.absoluteFill, transform: [{ translateY: 22 }] },
+  mark: { marginBottom: space.xs },
+  pin: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    transform: [{ translateY: 22 }],
+  },
 }));

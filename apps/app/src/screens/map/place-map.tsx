@@ -23,6 +23,7 @@ export interface PlaceMapProps {
 export function PlaceMap(props: PlaceMapProps): ReactElement {
   const styles = useStyles();
   const sources = useModel(({ server }) => mapSourcesAt(props.view.center, server));
+  const failure = useModel(({ isOffline }) => (isOffline ? words.map.offline : words.map.failed));
   const own = sources.find(({ kind }) => kind === 'own');
   const thirdParty = sources.find((source) => source.kind === 'thirdParty');
   const [asked, setAsked] = useState<MapSource | null>(null);
@@ -51,7 +52,7 @@ export function PlaceMap(props: PlaceMapProps): ReactElement {
       <MapPlaceholder>
         {(hasFailed || !thirdParty) && (
           <Text variant="strong" centered>
-            {hasFailed ? words.map.failed : words.map.none}
+            {hasFailed ? failure : words.map.none}
           </Text>
         )}
         {own && (

@@ -18,7 +18,7 @@ interface SearchResultsProps extends PickingProps, SpotNameProps {
 }
 
 export function SearchResults({ onPick, otherWays, ...naming }: SearchResultsProps): ReactElement {
-  const [, { search }] = useFinder();
+  const [, { bundled, search }] = useFinder();
   const { status, results, isPasted, problem, noVenueMatches, online } = search;
   const [first] = results;
 
@@ -38,11 +38,13 @@ export function SearchResults({ onPick, otherWays, ...naming }: SearchResultsPro
 
   const leading = noVenueMatches ? results.slice(0, LEADING_GUESSES) : results;
   const rest = results.slice(leading.length);
+  // Without its places, it cannot say that there is none by that name.
+  const nothingFound = bundled === 'unavailable' ? words.picker.otherWays : words.picker.noMatch;
   return (
     <>
       {first && <PlaceList places={leading} onPick={onPick} />}
       {online?.status === 'done' && <OnlineResults online={online} onPick={onPick} />}
-      <Section title={first || online?.results[0] ? words.picker.notThere : words.picker.noMatch}>
+      <Section title={first || online?.results[0] ? words.picker.notThere : nothingFound}>
         <ListCard>
           {online && online.status !== 'done' && <OnlineOffer online={online} />}
           <PasteRow />
