@@ -36,21 +36,21 @@ async function insist(action) {
   }
 }
 
-/** Hits the first message of each channel and direction, and then a third of them at random. */
+/** Hits the first sign-up, create and socket message each way, and then a third of all at random. */
 function misbehave(network, faults) {
   const random = fc.sample(fc.noBias(fc.nat()), { seed: 7, numRuns: 5000 });
-  const counts = new Map();
+  const yetToHit = new Set(
+    ['/identities', '/meetups', 'socket'].flatMap((way) => [`${way} up`, `${way} down`]),
+  );
   let turn = 0;
-  network.choose = ({ channel, direction }) => {
-    const [way, roll] = [`${channel} ${direction}`, random[turn++ % random.length]];
-    const count = counts.get(way) ?? 0;
+  network.choose = ({ channel, direction, path }) => {
+    const roll = random[turn++ % random.length];
     const fault = faults[roll % faults.length];
+    if (yetToHit.delete(`${path ?? channel} ${direction}`)) return fault;
     // Each silent call costs its eight real seconds.
-    if (count > 0 && (roll % 3 > 0 || (fault === 'silence' && channel === 'http'))) return 'pass';
-    counts.set(way, count + 1);
-    return fault;
+    return roll % 3 > 0 || (fault === 'silence' && channel === 'http') ? 'pass' : fault;
   };
-  return counts;
+  return yetToHit;
 }
 
 function countRows({ dataDir }) {
@@ -77,7 +77,7 @@ it.each([...FAULTS.map((fault) => [fault, [fault]]), ['every fault', FAULTS]])(
     }
     const clients = world.people.map(({ client }) => client);
     const [host, ...guests] = clients;
-    const faultsByWay = misbehave(network, faults);
+    const yetToHit = misbehave(network, faults);
     hurryClock(world);
 
     await Promise.all(
@@ -89,7 +89,7 @@ it.each([...FAULTS.map((fault) => [fault, [fault]]), ['every fault', FAULTS]])(
     await insist(() => host.meetups.create({ ...AT_NOODLE_BAR, id, mode: 'now' }));
     const { meetup } = host.meetups.get(id);
     await Promise.all(guests.map(({ meetups }) => insist(() => meetups.join(meetup, 'join'))));
-    for (let round = 1; round <= 8 || faultsByWay.size < 4; round++) {
+    for (let round = 1; round <= 8 || yetToHit.size > 0; round++) {
       for (const { sharing } of clients) sharing[round % 2 ? 'setOff' : 'pause'](id);
       await insist(() => host.meetups.edit(id, { note: `Round ${round}` }));
       await pause(50);

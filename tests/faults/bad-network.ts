@@ -8,8 +8,8 @@ import { onTestFinished } from 'vitest';
 const DELAY = 60;
 
 /**
- * A proxy on loopback. `choose({ channel, direction })` says what happens to each HTTP message and
- * to each piece of a socket's stream:
+ * A proxy on loopback. `choose({ channel, direction, path })` says what happens to each HTTP
+ * message and to each piece of a socket's stream:
  *
  * - `pass`
  * - `delay`: it is held up, and on a socket so is all that follows it.
@@ -43,7 +43,7 @@ export async function startBadNetwork(serverUrl) {
 
   async function carryCall(request, response) {
     const body = await buffer(request);
-    const up = network.choose({ channel: 'http', direction: 'up' });
+    const up = network.choose({ channel: 'http', direction: 'up', path: request.url });
     if (up === 'silence') return;
     if (up === 'delay') await pause(DELAY);
     const copies = Array.from({ length: { drop: 0, duplicate: 2 }[up] ?? 1 });
@@ -51,7 +51,7 @@ export async function startBadNetwork(serverUrl) {
     const result = results.at(-1);
     if (!result) return response.destroy();
 
-    const down = network.choose({ channel: 'http', direction: 'down' });
+    const down = network.choose({ channel: 'http', direction: 'down', path: request.url });
     if (down === 'silence') return;
     if (down === 'drop') return response.destroy();
     if (down === 'delay') await pause(DELAY);
