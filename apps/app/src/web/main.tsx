@@ -31,15 +31,19 @@ const firstScreenIsUp = new Promise<void>((resolve) => {
   if (navigator.serviceWorker?.controller) resolve();
 });
 
-firstScreenIsUp
-  .then(async () => {
-    await Promise.all([Navigator.preload(), screens.MeetupScreen.preload()]);
-    if (!('serviceWorker' in navigator)) return;
-    const { keepUpToDate } = await import('./updates');
-    await keepUpToDate(() => untouched);
-    // A browser remembers a failed import, so the others wait until none of them can fail.
-    await navigator.serviceWorker.ready;
-    for (const screen of Object.values(screens)) await screen.preload();
-  })
-  // The app works without any of it, and the next visit tries again.
-  .catch(() => {});
+/** Ahead of need, so that screens open at once and still do when the signal has gone. */
+async function loadRest(): Promise<void> {
+  await import('./toaster');
+  for (const screen of Object.values(screens)) await screen.preload();
+}
+
+async function install(): Promise<void> {
+  if (!('serviceWorker' in navigator)) return;
+  const { keepUpToDate } = await import('./updates');
+  await keepUpToDate(() => untouched);
+}
+
+// The app works without any of it, and the next visit tries again.
+void firstScreenIsUp
+  .then(() => Promise.allSettled([Navigator.preload(), screens.MeetupScreen.preload()]))
+  .then(() => Promise.allSettled([install(), loadRest()]));
