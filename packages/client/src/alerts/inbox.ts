@@ -1,4 +1,4 @@
-import type { Notice } from '@meetup-eta/core';
+import { goesLiveAt, isOver, type Notice } from '@meetup-eta/core';
 import { describeNotice, nameOf, words } from '@meetup-eta/wording';
 import type { Parts } from '../parts';
 import type { Alert } from '../ports';
@@ -29,7 +29,12 @@ export class Inbox {
   #alertFor(notice: Notice): Alert | null {
     const view = this.parts.cache.get(notice.meetupId);
     if (notice.kind === 'went_live') {
-      const isStillNews = view?.meetup.state === 'live' && !view.me.joinedLive;
+      // Not by this device's clock, which is often a moment behind the server's.
+      const isStillNews =
+        view &&
+        goesLiveAt(view.meetup) <= notice.createdAt &&
+        !isOver(view.meetup.state) &&
+        !view.me.joinedLive;
       const timed = isStillNews ? wentLiveAlert(view.meetup) : null;
       // The notice's id is also its push's, by which a notifier knows that it has shown it.
       return timed && !this.parts.alerts.wasShown(timed.id) ? { ...timed, id: notice.id } : null;

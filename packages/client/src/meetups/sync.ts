@@ -1,4 +1,10 @@
-import { type Cancel, type MeetupId, SECOND, type ServerFrame } from '@meetup-eta/core';
+import {
+  type Cancel,
+  type MeetupId,
+  type Notice,
+  SECOND,
+  type ServerFrame,
+} from '@meetup-eta/core';
 import type { Parts } from '../parts';
 import { repeat } from '../runtime/corrected-clock';
 
@@ -55,6 +61,12 @@ export class Sync {
     inbox.receive(notices);
   }
 
+  /** A notice of next week's meetup, or of a start unheard of, waits until that has been fetched. */
+  #isAheadOfCache({ kind, meetupId }: Notice): boolean {
+    const view = this.parts.cache.get(meetupId);
+    return !view || (kind === 'went_live' && view.meetup.state === 'scheduled');
+  }
+
   #receive(frame: ServerFrame): void {
     const { cache, inbox } = this.parts;
     switch (frame.type) {
@@ -74,8 +86,7 @@ export class Sync {
         if (cache.get(frame.meetupId)) this.refresh();
         break;
       case 'notices':
-        // A notice of an unknown meetup, such as next week's, waits until that has been fetched.
-        if (frame.notices.some(({ meetupId }) => !cache.get(meetupId))) this.refresh();
+        if (frame.notices.some((notice) => this.#isAheadOfCache(notice))) this.refresh();
         else inbox.receive(frame.notices);
         break;
     }
