@@ -7,6 +7,7 @@ import { Icon } from './icon';
 import { IconButton, type IconButtonProps } from './icon-button';
 import { Text } from './text';
 import { radius, size, space, themedStyles } from './theme';
+import { useScrollEdge } from './use-scroll-edge';
 
 /** Back or the menu. The navigator supplies it, so that a screen can be drawn without one. */
 export const LeadingButtonContext = createContext<IconButtonProps | null>(null);
@@ -30,6 +31,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const { title, actions, footer, scrolls = true, children } = props;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const edge = useScrollEdge();
   const navigatorButton = useContext(LeadingButtonContext);
   const offline = useContext(OfflineContext);
   const leading = props.leading ?? navigatorButton;
@@ -55,6 +57,8 @@ export function Screen(props: ScreenProps): ReactElement {
         </View>
         {scrolls ? (
           <ScrollView
+            {...edge}
+            style={footer ? edge.style : undefined}
             keyboardShouldPersistTaps="handled"
             // A browser's keyboard can scroll only what it can focus.
             tabIndex={Platform.OS === 'web' ? 0 : undefined}

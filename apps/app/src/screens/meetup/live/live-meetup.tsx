@@ -81,13 +81,13 @@ function Board({ view }: { view: View }): ReactElement {
         live={live}
         query={query}
         onFind={setQuery}
-        above={
+        above={(group) =>
           isFinding ? (
             <MeetupTitle meetup={meetup} />
           ) : (
             <>
               <MeetupHeader view={view} />
-              <GroupTime {...live.group} />
+              <GroupTime {...group} />
               {!isAsking && hindrance}
               <LeaveByBanner meetup={meetup} />
               {live.isLarge && extras}

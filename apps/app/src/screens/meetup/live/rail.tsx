@@ -1,18 +1,17 @@
-import type { TimelineItem } from '@meetup-eta/client/meetup-models';
-import type { ReactElement, ReactNode } from 'react';
+import type { PersonModel, TimelineItem } from '@meetup-eta/client/meetup-models';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../ui/text';
 import { space, themedStyles } from '../../../ui/theme';
+import { PersonRow } from './person-row';
 import { useTimeColumn } from './time-column';
 
 const LONGEST_GAP = 28;
 
-type StopProps = Pick<Extract<TimelineItem, { kind: 'person' }>, 'gap' | 'rail'> & {
-  children: ReactNode;
-};
+type StopProps = Pick<Extract<TimelineItem, { kind: 'person' }>, 'gap' | 'rail'> & PersonModel;
 
 /** A row's place on the rail. It is apart from the row, which a neighbour's change leaves alone. */
-export function Stop({ gap, rail, children }: StopProps): ReactElement {
+export const Stop = memo(function Stop({ gap, rail, ...person }: StopProps): ReactElement {
   const styles = useStyles();
   const left = useTimeColumn().railAt - 1;
   return (
@@ -22,11 +21,11 @@ export function Stop({ gap, rail, children }: StopProps): ReactElement {
       </View>
       <View>
         {rail !== 'none' && <View style={[styles.rail, { left }, rail === 'end' && styles.end]} />}
-        {children}
+        <PersonRow {...person} />
       </View>
     </>
   );
-}
+});
 
 export function NowLine({ label, hasRail }: { label: string; hasRail: boolean }): ReactElement {
   const styles = useStyles();

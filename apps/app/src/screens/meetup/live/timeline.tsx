@@ -1,4 +1,5 @@
 import {
+  type GroupModel,
   type LiveModel,
   OPEN_AT_FIRST,
   type PersonModel,
@@ -8,14 +9,14 @@ import {
 import type { ProfileId } from '@meetup-eta/core';
 import { words } from '@meetup-eta/wording';
 import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { column } from '../../../ui/screen';
 import { Text } from '../../../ui/text';
-import { space, themedStyles } from '../../../ui/theme';
+import { space } from '../../../ui/theme';
+import { useScrollEdge } from '../../../ui/use-scroll-edge';
 import { HasOpenedContext } from './arriving-avatar';
 import { FindField } from './find-field';
 import { Gathering } from './gathering';
-import { PersonRow } from './person-row';
 import { NowLine, Stop } from './rail';
 import { SectionHeader } from './section-header';
 import { useSteady } from './use-steady';
@@ -24,13 +25,13 @@ interface TimelineProps {
   live: LiveModel;
   query: string;
   onFind: (query: string) => void;
-  above: ReactNode;
+  /** Gets the group time as it is held, since a line more in it would push every row down. */
+  above: (group: GroupModel) => ReactNode;
   below: ReactNode;
 }
 
 export function Timeline({ live, query, onFind, above, below }: TimelineProps): ReactElement {
-  const styles = useStyles();
-  const [heights, setHeights] = useState({ list: 0, content: 0 });
+  const edge = useScrollEdge();
   const [open, setOpen] = useState(OPEN_AT_FIRST);
   const choices = useMemo(() => ({ query, open }), [query, open]);
   const list = useRef<FlatList<TimelineItem>>(null);
@@ -50,7 +51,7 @@ export function Timeline({ live, query, onFind, above, below }: TimelineProps): 
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
-  function draw({ item }: { item: TimelineItem }): ReactElement {
+  function draw({ item }: { item: TimelineItem }): ReactElement | null {
     switch (item.kind) {
       case 'gathering':
         return <Gathering people={rowsOf(item.ids)} isEveryone={items.length === 1} />;
@@ -58,11 +59,7 @@ export function Timeline({ live, query, onFind, above, below }: TimelineProps): 
         return <NowLine label={live.nowLabel} hasRail={item.hasRail} />;
       case 'person': {
         const [person] = rowsOf([item.id]);
-        return (
-          <Stop gap={item.gap} rail={item.rail}>
-            {person && <PersonRow {...person} />}
-          </Stop>
-        );
+        return person ? <Stop {...person} gap={item.gap} rail={item.rail} /> : null;
       }
       case 'section': {
         const { section, count, isOpen } = item;
@@ -81,27 +78,24 @@ export function Timeline({ live, query, onFind, above, below }: TimelineProps): 
   return (
     <HasOpenedContext value={hasOpened}>
       <View
-        style={[styles.list, heights.content > heights.list + 1 && styles.overflowing]}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setHeights((was) => ({ ...was, list: layout.height }))
-        }
+        style={styles.list}
         onTouchStart={steady.onTouchStart}
         onTouchEnd={steady.onTouchEnd}
         onTouchCancel={steady.onTouchEnd}
       >
         <FlatList
+          {...edge}
           ref={list}
           data={items}
           renderItem={draw}
           onScroll={steady.onScroll}
-          onContentSizeChange={(_, content) => setHeights((was) => ({ ...was, content }))}
           initialNumToRender={14}
           windowSize={5}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content]}
           ListHeaderComponent={
             <View style={styles.above}>
-              {above}
+              {above(steady.value.live.group)}
               {live.isLarge && <FindField query={query} onChange={find} />}
             </View>
           }
@@ -118,11 +112,10 @@ export function Timeline({ live, query, onFind, above, below }: TimelineProps): 
   );
 }
 
-const useStyles = themedStyles((colors) => ({
-  list: { flex: 1, borderBottomWidth: 1, borderColor: 'transparent' },
-  overflowing: { borderColor: colors.hairline },
+const styles = StyleSheet.create({
+  list: { flex: 1 },
   content: { flexGrow: 1 },
   above: { gap: space.md, paddingTop: 2, paddingBottom: space.md },
   below: { flexGrow: 1, justifyContent: 'flex-end', gap: space.sm, paddingVertical: space.sm },
   nobody: { paddingVertical: space.xl },
-}));
+});
