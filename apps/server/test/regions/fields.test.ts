@@ -5,6 +5,7 @@ import { ROUTED_MODES } from '@meetup-eta/travel';
 import { PbfWriter } from 'pbf';
 import { describe, expect, it } from 'vitest';
 import { HOMES, installTown, NOODLE_BAR } from '../../../../demo/town';
+import { Sketch, spotAt } from '../../../../demo/town/sketch';
 import { Catalogue } from '../../src/regions/catalogue';
 import { computeField } from '../../src/regions/field/compute-field';
 import { openActor } from '../../src/regions/valhalla/embedded';
@@ -106,6 +107,37 @@ describe('a field', () => {
     expect(approximate).toBe(false);
     expect(Math.abs(seconds / routed - 1)).toBeLessThan(0.03);
     expect((await travelWithin(300)).approximate).toBe(true);
+  });
+
+  it("is not built for a spot at sea on a ferry's line", async () => {
+    const workshop = openWorkshop();
+    const sketch = new Sketch(NOODLE_BAR);
+    sketch.line(
+      [
+        [-500, 0],
+        [0, 0],
+      ],
+      { highway: 'primary' },
+    );
+    sketch.line(
+      [
+        [0, 0],
+        [4000, 0],
+      ],
+      { route: 'ferry', motorcar: 'yes', foot: 'yes' },
+    );
+    sketch.line(
+      [
+        [4000, 0],
+        [4500, 0],
+      ],
+      { highway: 'primary' },
+    );
+    await workshop.add('strait', sketch.elements());
+    const regions = workshop.open();
+    expect(await regions.buildField(spotAt(NOODLE_BAR, [2000, 0]))).toBeNull();
+    const [across] = await travels(regions, 'drive', [NOODLE_BAR], spotAt(NOODLE_BAR, [4200, 0]));
+    expect(across.approximate).toBe(false);
   });
 
   it('is the same bytes each time', async () => {

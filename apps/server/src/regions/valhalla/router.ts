@@ -28,7 +28,10 @@ export async function expandFrom(
 ): Promise<Expansion | null> {
   const query = {
     action: 'isochrone',
-    locations: [{ lat, lon, search_cutoff: NEAREST_ROAD_METRES }],
+    // A ferry's line across the water is no place to arrive at.
+    locations: [
+      { lat, lon, search_cutoff: NEAREST_ROAD_METRES, search_filter: { exclude_ferry: true } },
+    ],
     costing: COSTING[mode],
     contours: [{ time: minutes }],
     reverse: true,
