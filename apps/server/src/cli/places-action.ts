@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import {
   atOnce,
   lookUp,
+  needsPlaces,
   type PasteProblem,
   type Place,
   PlaceIndex,
@@ -33,13 +34,17 @@ const PROBLEMS: Record<PasteProblem, string> = {
 };
 
 export async function printPlaces(text: string): Promise<void> {
-  const lists = [...(await regionPlaces()), await bundledPlaces()];
-  const indexes = lists.map((places) => atOnce(PlaceIndex.build(places)));
-  const found = lookUp(indexes, text);
+  const unaided = lookUp([], text);
+  const found = needsPlaces(unaided) ? lookUp(await allIndexes(), text) : unaided;
   if (found.kind === 'problem') throw new SetupError(PROBLEMS[found.problem]);
   const places = placesIn(found);
   if (places.length === 0) console.error('No place matches.');
   for (const place of places) console.log(JSON.stringify(recordOf(place)));
+}
+
+async function allIndexes(): Promise<PlaceIndex[]> {
+  const lists = [...(await regionPlaces()), await bundledPlaces()];
+  return lists.map((places) => atOnce(PlaceIndex.build(places)));
 }
 
 async function regionPlaces(): Promise<Place[][]> {

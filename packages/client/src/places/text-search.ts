@@ -1,5 +1,5 @@
 import { type Cancel, systemClock } from '@meetup-eta/core';
-import { kindOf, type LookUp, lookUp, placesIn } from '@meetup-eta/travel/places';
+import { kindOf, type LookUp, lookUp, needsPlaces, placesIn } from '@meetup-eta/travel/places';
 import type { Client } from '../client';
 import type { OnlineSearch, SearchState, ShortLink, Suggestion } from './finder-state';
 import { askPhoton, expandShortLink } from './outside';
@@ -119,9 +119,7 @@ export class TextSearch {
 
   #awaitsLibrary(): boolean {
     const { found } = this.#answer;
-    const needsPlaces =
-      found?.kind === 'matches' || (found?.kind === 'problem' && found.problem === 'needsTown');
-    return needsPlaces && this.library.isLoading;
+    return found !== null && needsPlaces(found) && this.library.isLoading;
   }
 
   #photonRequest(): { base: string; words: string } | null {

@@ -1,5 +1,5 @@
 export { readBundledPlaces, writeBundledPlaces } from './bundled-places';
-export { type LookUp, lookUp, placesIn } from './look-up';
+export { type LookUp, lookUp, needsPlaces, placesIn } from './look-up';
 export { findNearby, type Nearby } from './nearby';
 export type { PasteProblem } from './paste/pasted';
 export * from './place';

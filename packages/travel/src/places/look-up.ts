@@ -35,6 +35,11 @@ export function lookUp(indexes: readonly PlaceIndex[], text: string): LookUp {
   }
 }
 
+/** Whether more places to search could change the answer. */
+export function needsPlaces(found: LookUp): boolean {
+  return found.kind === 'matches' || (found.kind === 'problem' && found.problem === 'needsTown');
+}
+
 /** What the picker lists for it, best first. */
 export function placesIn(found: LookUp): Place[] {
   if (found.kind === 'matches') return found.matches.map(({ place }) => place);
