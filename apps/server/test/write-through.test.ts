@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { expect, onTestFinished, test } from 'vitest';
-import { writeThrough } from '../src/realtime/write-through';
+import { descriptorOf, writeThrough } from '../src/realtime/write-through';
 
 async function openPair() {
   const server = createServer().listen(0, '127.0.0.1');
@@ -21,7 +21,7 @@ test('bytes arrive whole and in order when the reader falls behind and catches u
   const sent = [];
   const write = () => {
     sent.push(Buffer.alloc(100_003, sent.length));
-    writeThrough(writer, sent.at(-1));
+    writeThrough(writer, descriptorOf(writer), sent.at(-1));
   };
   while (writer.writableLength < 1_000_000) write();
   const received = buffer(reader);
@@ -33,11 +33,10 @@ test('bytes arrive whole and in order when the reader falls behind and catches u
   expect((await received).equals(Buffer.concat(sent))).toBe(true);
 });
 
-test('bytes for a closed socket never reach the one that takes over its descriptor', async () => {
-  const closed = await openPair();
+test('bytes for a closed socket never reach the one that has its descriptor now', async () => {
+  const [closed, next] = [await openPair(), await openPair()];
   closed.writer.destroy();
-  const next = await openPair();
-  writeThrough(closed.writer, Buffer.from('private'));
+  writeThrough(closed.writer, descriptorOf(next.writer), Buffer.from('private'));
   next.writer.end();
   expect(await buffer(next.reader)).toHaveLength(0);
 });

@@ -5,7 +5,7 @@ import { WebSocket } from 'ws';
 import type { Refusal } from '../refusal';
 import type { Room } from './room';
 import { toWire } from './wire';
-import { writeThrough } from './write-through';
+import { descriptorOf, writeThrough } from './write-through';
 
 /** A reader that is this far behind has stopped. It gets whole views when it comes back. */
 export const MAX_BACKLOG_BYTES = 1024 * 1024;
@@ -29,7 +29,8 @@ function writeAllUnsent(): void {
 
 /** A socket and the little that is kept with it. It has no timer or closure of its own. */
 export class Connection extends WebSocket {
-  stream!: Duplex;
+  #stream!: Duplex;
+  #descriptor = -1;
   /** Set once the token in `hello` has been checked. */
   profileId: ProfileId | undefined;
   /** While the token is being checked. Frames that come meanwhile wait for it. */
@@ -42,6 +43,11 @@ export class Connection extends WebSocket {
    */
   mark = 0;
   #unsent: [Buffer, ...Buffer[]] | undefined;
+
+  attach(stream: Duplex): void {
+    this.#stream = stream;
+    this.#descriptor = descriptorOf(stream);
+  }
 
   renewMark(): void {
     this.mark = ++lastMark;
@@ -68,7 +74,8 @@ export class Connection extends WebSocket {
     const frames = this.#unsent;
     this.#unsent = undefined;
     if (!frames || this.readyState !== WebSocket.OPEN || this.dropIfStalled()) return;
-    writeThrough(this.stream, frames.length === 1 ? frames[0] : Buffer.concat(frames));
+    const bytes = frames.length === 1 ? frames[0] : Buffer.concat(frames);
+    writeThrough(this.#stream, this.#descriptor, bytes);
   }
 
   override close(code?: number, reason?: string | Buffer): void {
@@ -77,7 +84,7 @@ export class Connection extends WebSocket {
   }
 
   dropIfStalled(): boolean {
-    const isStalled = this.stream.writableLength > MAX_BACKLOG_BYTES;
+    const isStalled = this.#stream.writableLength > MAX_BACKLOG_BYTES;
     if (isStalled) this.terminate();
     return isStalled;
   }

@@ -62,7 +62,7 @@ export class Gateway {
       return;
     }
     this.#sockets.handleUpgrade(request, stream, head, (connection) => {
-      connection.stream = stream;
+      connection.attach(stream);
       this.#connections.add(connection);
       this.#lobby.enter(connection, address);
       this.#listen(connection);
