@@ -1,4 +1,4 @@
-import { MINUTE } from '@meetup-eta/core';
+import { AVATAR_COUNT, MINUTE } from '@meetup-eta/core';
 import { startBrowserWorld } from '../../support/browser';
 import { AT_NOODLE_BAR, minutesAway } from '../../support/places';
 
@@ -38,6 +38,11 @@ export async function setScene(cast, { world: options, browser } = {}) {
     serviceWorkers: 'block',
     ...browser,
   });
+  // The avatar that a newcomer draws is then always the first, and pictures stay alike.
+  await page.addInitScript((count) => {
+    const { random } = Math;
+    Math.random = () => random() / count;
+  }, AVATAR_COUNT);
   return { world, page };
 }
 

@@ -21,6 +21,8 @@ import { addHost, PLAN_STARTS, setScene } from './cast';
  */
 export const LEGS = { firstVisit, invitation, planning, live, hosting, crowd };
 
+const IPHONE = 'Mozilla/5.0 (iPhone; CPU iPhone OS 18_0 like Mac OS X) Safari/604.1';
+
 const radio = (page, name) => page.getByRole('radio', { name });
 
 /** Opens a sheet with each tap in turn, looks at the last one, and closes it. */
@@ -85,11 +87,15 @@ async function invitation(cast, stop) {
   await page.goto(`/join/${host.code}`);
   await see(button(page, 'Save plan'));
   await stop(page, 'invitation');
+  await tap(page, /Change avatar/);
+  await see(radio(page, 'Fox'));
+  await stop(page, 'invitation-avatars');
 
   await acceptInvitation(page, host.code, cast.me, 'Save plan');
   await seeHeading(page, /^Leave by \d/);
   await stop(page, 'plan');
   await visitSheet(page, stop, 'travel-minutes', 'Type travel minutes');
+  await visitSheet(page, stop, 'open-in-app', /^Open in the app/);
 
   await world.advance(40 * MINUTE);
   await see(button(page, 'Join now'));
@@ -110,6 +116,11 @@ async function invitation(cast, stop) {
   await tap(page, 'Calendar');
   await radio(page, /15.*1 plan$/).click();
   await stop(page, 'calendar');
+
+  const other = await addHost(world, cast);
+  await page.goto(`/join/${other.code}`);
+  await see(button(page, 'Join now'));
+  await stop(page, 'join');
 }
 
 async function planning(cast, stop) {
@@ -202,11 +213,17 @@ async function live(cast, stop) {
 }
 
 async function hosting(cast, stop) {
-  const { world, page } = await setScene(cast, { browser: { at: undefined } });
-  await onboard(page, cast.me);
+  const { world, page } = await setScene(cast, { browser: { at: undefined, userAgent: IPHONE } });
+  await page.goto('/');
+  await page.getByLabel('Your name').fill(cast.me);
+  await tap(page, 'Continue');
+  await seeText(page, 'Choose "Add to Home Screen"');
+  await stop(page, 'notifications-iphone');
+  await tap(page, 'Continue');
   const code = await createMeetup(page, { title: cast.title });
   await see(button(page, /^Invite friends/));
   await stop(page, 'live-alone');
+  await visitSheet(page, stop, 'install', /^Add to Home Screen/);
   await addGuest(world, code, cast.friends[1]);
   await visitSheet(page, stop, 'menu', 'More');
   await visitSheet(page, stop, 'host-controls', 'More', 'Host controls');
