@@ -2,7 +2,6 @@ export { type Fix, fixFrom } from '@meetup-eta/travel';
 export { type Client, createClient } from './client';
 export type { ClientEvent } from './events';
 export { Failure, type FailureCode, isFailure } from './failure';
-export { newMeetupId } from './meetups/meetups';
 export * from './models/home';
 export * from './models/plan';
 export type * from './ports';

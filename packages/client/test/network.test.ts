@@ -4,7 +4,8 @@ import { describe, expect, it } from 'vitest';
 import { gather, rowOf, statusesSentBy } from '../../../tests/support/gather';
 import { AT_NOODLE_BAR } from '../../../tests/support/places';
 import { startWorld } from '../../../tests/support/start-world';
-import { homeModel, newMeetupId } from '../src';
+import { homeModel } from '../src';
+import { newMeetupId } from '../src/meetups/meetups';
 import { backoffDelay } from '../src/network/backoff';
 import { twoFriends } from './scene';
 

@@ -1,14 +1,27 @@
 import { type MeetupChanges, type MeetupId, tidyText } from '@meetup-eta/core';
 import type { Client } from '../client';
+import { newMeetupId } from '../meetups/meetups';
 import { type Draft, draftOf, startOf } from './draft';
 
-/** The form keeps `id` across tries, so that they make one meetup between them. */
-export async function createFrom(client: Client, draft: Draft, id: MeetupId): Promise<void> {
-  const { mode } = draft;
-  await client.meetups.create({ id, mode, ...placeOf(draft), ...detailsOf(draft) });
-  // An earlier try may have got through unanswered, and the form have been changed since.
-  const made = client.meetups.get(id)?.meetup;
-  if (made) await saveChanges(client, id, draftOf(made, client.now()), draft);
+/** One form's tries at creating a meetup. They share an id, so that they make one between them. */
+export class Creation {
+  meetupId = newMeetupId();
+
+  constructor(private readonly client: Client) {}
+
+  async submit(draft: Draft): Promise<void> {
+    const { client, meetupId: id } = this;
+    await client.meetups.create({ id, mode: draft.mode, ...placeOf(draft), ...detailsOf(draft) });
+    // An earlier try may have got through unanswered, and the form have been changed since.
+    const made = client.meetups.get(id)?.meetup;
+    if (!made) return;
+    if (made.mode === draft.mode)
+      return saveChanges(client, id, draftOf(made, client.now()), draft);
+    // A mode cannot be edited, and nobody has the code yet.
+    this.meetupId = newMeetupId();
+    await client.meetups.leave(id);
+    await this.submit(draft);
+  }
 }
 
 export async function saveChanges(

@@ -1,9 +1,8 @@
 import { DAY, HOUR, MINUTE } from '@meetup-eta/core';
 import { describe, expect, it } from 'vitest';
 import { startWorld } from '../../../../tests/support/start-world';
-import { newMeetupId } from '../../src';
 import {
-  createFrom,
+  Creation,
   draftAgain,
   draftOf,
   draftOn,
@@ -36,13 +35,14 @@ const model = (draft, editing) => formModel(draft, { now: NOW, formats: IN_LONDO
 async function hosting(draft) {
   const world = await startWorld({ now: NOW });
   const { client, device } = await world.addPerson('Mara');
-  const id = newMeetupId();
-  await createFrom(client, draft, id);
+  const creation = new Creation(client);
+  await creation.submit(draft);
+  const id = creation.meetupId;
   const patches = () =>
     device.network.traffic
       .filter(({ direction, about }) => direction === 'sent' && about.startsWith('PATCH'))
       .map(({ text }) => JSON.parse(text));
-  return { world, client, id, patches, meetup: () => client.meetups.get(id).meetup };
+  return { world, client, creation, id, patches, meetup: () => client.meetups.get(id).meetup };
 }
 
 describe('the start', () => {
@@ -140,10 +140,20 @@ describe('creating', () => {
 
   it('makes one meetup when tried again, with what was typed since', async () => {
     const draft = newDraft(PUB, NOW);
-    const { client, id, meetup } = await hosting(draft);
-    await createFrom(client, { ...draft, note: 'Upstairs' }, id);
+    const { client, creation, meetup } = await hosting(draft);
+    await creation.submit({ ...draft, note: 'Upstairs' });
     expect(client.meetups.all()).toHaveLength(1);
     expect(meetup().note).toBe('Upstairs');
+  });
+
+  it('makes one live meetup when a plan is tried again as "Now"', async () => {
+    const draft = scheduled(PUB, '2027-01-10 19:00');
+    const { client, creation } = await hosting(draft);
+    await creation.submit({ ...draft, mode: 'now' });
+    await client.sync.fetchAll();
+    expect(client.meetups.all()).toMatchObject([
+      { meetup: { id: creation.meetupId, state: 'live' } },
+    ]);
   });
 });
 

@@ -1,6 +1,5 @@
-import { newMeetupId } from '@meetup-eta/client';
 import {
-  createFrom,
+  Creation,
   draftAgain,
   draftOn,
   newDraft,
@@ -16,7 +15,7 @@ import { PlanForm } from './plan-form';
 /** Asks where first, since that is all that a meetup needs. */
 export function CreateScreen({ navigation, route }: ScreenProps<'Create'>): ReactElement {
   const client = useClient();
-  const [meetupId] = useState(newMeetupId);
+  const [creation] = useState(() => new Creation(client));
   const [initial, setInitial] = useState(() => {
     const pastId = route.params?.planAgainFrom;
     const past = pastId && client.meetups.get(pastId);
@@ -32,8 +31,8 @@ export function CreateScreen({ navigation, route }: ScreenProps<'Create'>): Reac
   return (
     <PlanForm
       initial={initial}
-      onSubmit={(draft) => createFrom(client, draft, meetupId)}
-      onDone={() => navigation.replace('Share', { meetupId })}
+      onSubmit={(draft) => creation.submit(draft)}
+      onDone={() => navigation.replace('Share', { meetupId: creation.meetupId })}
     />
   );
 }
