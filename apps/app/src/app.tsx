@@ -1,6 +1,13 @@
 import type { Client } from '@meetup-eta/client';
-import { lazy, type ReactElement, Suspense, useEffect, useState } from 'react';
-import { ClientContext, useClient, useModel } from './client-context';
+import {
+  lazy,
+  type ReactElement,
+  Suspense,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+} from 'react';
+import { ClientContext, useClient } from './client-context';
 import { markEvent } from './feedback';
 import { Frame } from './frame';
 import { FollowLinkContext } from './navigation/follow-link';
@@ -47,7 +54,9 @@ function stageOf(client: Client): Stage {
 /** Takes someone through what they still have to do, and then to where their link leads. */
 function Journey({ initialUrl }: Pick<AppProps, 'initialUrl'>): ReactElement {
   const client = useClient();
-  const isOffline = useModel(() => client.isOffline);
+  // Only these two, so that a change in a meetup does not redraw the whole navigator.
+  const isOffline = useSyncExternalStore(client.subscribe, () => client.isOffline);
+  const hasProfile = useSyncExternalStore(client.subscribe, () => !!client.identity.profile);
   const [stage, setStage] = useState(() => stageOf(client));
   const [link, setLink] = useState(() => readLink(initialUrl ?? ''));
 
@@ -62,7 +71,7 @@ function Journey({ initialUrl }: Pick<AppProps, 'initialUrl'>): ReactElement {
   }, [stage]);
 
   // The identity was deleted in Settings.
-  if (stage !== 'welcome' && !client.identity.profile) {
+  if (stage !== 'welcome' && !hasProfile) {
     setStage('welcome');
     setLink(null);
   }
