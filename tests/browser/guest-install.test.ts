@@ -58,13 +58,22 @@ function releasable() {
   return { folder, release };
 }
 
+/** A release that lands before the page has registered its worker would count as found on opening. */
+function noteRegistration() {
+  const register = navigator.serviceWorker.register.bind(navigator.serviceWorker);
+  navigator.serviceWorker.register = (...args) =>
+    register(...args).finally(() => Object.assign(window, { hasRegistered: true }));
+}
+
 it('a new release waits for a tap or the next opening, and never takes what was typed', async () => {
   const { folder, release } = releasable();
   const world = await startBrowserWorld({ env: { WEB_DIR: folder } });
   const page = await world.openBrowser();
+  await page.addInitScript(noteRegistration);
   await onboard(page, 'Sam');
   await untilInstalled(page);
   async function fetchRelease(name) {
+    await page.waitForFunction(() => window.hasRegistered);
     release(name);
     await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));
     await page.getByText('A new version is ready').waitFor({ state: 'attached' });
