@@ -63,6 +63,28 @@ it('bodies that add up to twice the heap are refused, and none is kept', async (
   await expectUnharmed();
 });
 
+it('bodies that never finish are refused past the limit', async () => {
+  const { server, expectUnharmed } = await startCapped();
+  const headers = { 'content-type': 'application/json' };
+  const held = new Set();
+  for (let round = 0; round < 40; round++) {
+    await times(100, () => {
+      const upload = request(`${server.url}/identities`, { method: 'POST', headers, agent: false });
+      held.add(upload.on('error', () => {}).on('close', () => held.delete(upload)));
+      upload.on('response', (answer) => answer.resume());
+      return new Promise((resolve) =>
+        upload.on('close', resolve).write(' '.repeat(60_000), resolve),
+      );
+    });
+    ok(await server.call('GET', '/health'));
+  }
+  await expect.poll(() => held.size).toBeLessThanOrEqual(DEFAULTS.LIMIT_UPLOADS_PER_ADDRESS);
+
+  for (const upload of held) upload.destroy();
+  await expect.poll(async () => (await server.preview({ code: 5 })).status).toBe(400);
+  await expectUnharmed();
+});
+
 it('oversized frames and floods of statuses are refused', async () => {
   const { server, guest, meetup, expectUnharmed } = await startCapped();
   const frame = Buffer.alloc(12 * MEGABYTE, ' ');

@@ -3,6 +3,7 @@ import { createServer, type Server } from 'node:http';
 import { type AddressInfo, isIPv6 } from 'node:net';
 import { type Clock, SECOND, systemClock } from '@meetup-eta/core';
 import { addressOf, createApp } from './http/app';
+import { limitConnections } from './http/limit-open';
 import { type ContextOptions, closeContext, openContext } from './open-context';
 import { Gateway } from './realtime/gateway';
 import type { Settings } from './settings';
@@ -10,6 +11,13 @@ import { SetupError } from './setup-error';
 
 /** How long requests under way may take once the server is told to stop. */
 const DRAIN_TIME = 5 * SECOND;
+
+const TIMEOUTS = {
+  requestTimeout: 20 * SECOND,
+  connectionsCheckingInterval: SECOND,
+  // Idle connections outlast a proxy's, so that it never sends into one that is closing.
+  keepAliveTimeout: 125 * SECOND,
+};
 
 export interface ServerOptions extends Omit<ContextOptions, 'clock'> {
   clock?: Clock;
@@ -28,13 +36,10 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const context = await openContext({ ...options, clock }, stop.signal);
   const gateway = new Gateway(context);
   const app = createApp(context);
-  const http = createServer(
-    // Idle connections outlast a proxy's, so that it never sends into one that is closing.
-    { requestTimeout: 20 * SECOND, keepAliveTimeout: 125 * SECOND },
-    app,
-  ).on('upgrade', (request, socket, head) =>
+  const http = createServer(TIMEOUTS, app).on('upgrade', (request, socket, head) =>
     gateway.upgrade(request, socket, head, addressOf(app, request)),
   );
+  limitConnections(http, app, context.settings.LIMIT_CONNECTIONS_PER_ADDRESS);
 
   async function close(): Promise<void> {
     stop.abort();

@@ -93,6 +93,8 @@ const schema = z.object({
     .optional(),
   LIMIT_CODE_MISSES: limit.default(30),
   LIMIT_IDENTITIES_PER_ADDRESS: limit.default(1000),
+  LIMIT_CONNECTIONS_PER_ADDRESS: limit.default(3000),
+  LIMIT_UPLOADS_PER_ADDRESS: limit.default(300),
   LIMIT_PENDING_SOCKETS_PER_ADDRESS: limit.default(600),
   LIMIT_SOCKETS_PER_IDENTITY: limit.default(16),
   LIMIT_MEETUPS_PER_IDENTITY: limit.default(100),

@@ -1,5 +1,9 @@
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { connect } from 'node:net';
+import { text } from 'node:stream/consumers';
 import { HOUR, MAX_MEMBERS, MINUTE } from '@meetup-eta/core';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { ok, outcomeOf } from './support/person';
 import { startLiveMeetup, startTestServer } from './support/server';
 import { TestSocket } from './support/socket';
@@ -90,4 +94,48 @@ test('sockets that have not said hello, by forwarded address', async () => {
   await first.hello((await server.addPerson()).token);
   for (let host = 1; host <= 10; host++) await open(host);
   await expect(open(11)).rejects.toThrow('429');
+});
+
+function openConnection({ url }) {
+  const connection = connect(new URL(url).port, '127.0.0.1');
+  onTestFinished(() => connection.destroy());
+  return once(connection, 'connect').then(() => connection);
+}
+
+test('connections per address, of which sockets are none', async () => {
+  const server = await startTestServer({ LIMIT_CONNECTIONS_PER_ADDRESS: '1' });
+  await TestSocket.open(server.url);
+  await TestSocket.open(server.url);
+  const silent = await openConnection(server);
+  const refusal = await text(await openConnection(server));
+  expect(refusal).toMatch(/^HTTP.1.1 429.*Retry-After: 10.*rate_limited/s);
+  silent.destroy();
+  await expect.poll(async () => (await server.call('GET', '/health')).status).toBe(200);
+});
+
+test("a trusted proxy's connections are not counted", async () => {
+  const server = await startTestServer({ LIMIT_CONNECTIONS_PER_ADDRESS: '1', TRUST_PROXY: '1' });
+  const silent = await openConnection(server);
+  expect((await server.call('GET', '/health')).status).toBe(200);
+  silent.destroy();
+});
+
+test('unfinished bodies, by forwarded address', async () => {
+  const server = await startTestServer({ LIMIT_UPLOADS_PER_ADDRESS: '1', TRUST_PROXY: '1' });
+  const from = (host) => ({ 'x-forwarded-for': `192.0.2.${host}` });
+  const signUp = (host) =>
+    server.call('POST', '/identities', { displayName: 'Mara', avatarId: 0 }, from(host));
+  const headers = { ...from(1), 'content-type': 'application/json', expect: '100-continue' };
+  const slow = request(`${server.url}/identities`, { method: 'POST', headers });
+  await once(
+    slow.on('error', () => {}),
+    'continue',
+  );
+
+  expectRateLimited(await signUp(1), 10);
+  ok(await server.call('GET', '/health', undefined, from(1)));
+  ok(await signUp(2));
+  ok(await signUp(2));
+  slow.destroy();
+  await expect.poll(async () => (await signUp(1)).status).toBe(200);
 });

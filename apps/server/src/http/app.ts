@@ -6,6 +6,7 @@ import { Refusal } from '../refusal';
 import { api } from './api';
 import { appLinks } from './app-links';
 import { answerErrors } from './errors';
+import { limitUploads } from './limit-open';
 import { observeRequests, serveMetrics } from './observe';
 import { securityHeaders } from './security-headers';
 import { webApp } from './web-app';
@@ -19,7 +20,7 @@ export function createApp(context: Context): Express {
     response.set({ [SERVER_TIME_HEADER]: clock.now(), 'Cache-Control': 'no-store' });
     next();
   });
-  app.use(api(context), appLinks(settings));
+  app.use(limitUploads(settings.LIMIT_UPLOADS_PER_ADDRESS), api(context), appLinks(settings));
   if (settings.METRICS_TOKEN) app.get('/metrics', serveMetrics(context, settings.METRICS_TOKEN));
   app.use(webApp(context), () => {
     throw new Refusal('not_found', 'There is nothing at this address.');

@@ -1,9 +1,11 @@
-import { type IncomingMessage, STATUS_CODES } from 'node:http';
+import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
-import { ERROR_STATUS, HEARTBEAT, SECOND, SOCKET_PATH } from '@meetup-eta/core';
+import { HEARTBEAT, SECOND, SOCKET_PATH } from '@meetup-eta/core';
 import { type Server, WebSocketServer } from 'ws';
 import type { Context } from '../context';
 import type { Event } from '../db/events';
+import { refuseStream } from '../http/refuse-stream';
+import { tooManyOpen } from '../limits/address-count';
 import { Refusal } from '../refusal';
 import { Connection } from './connection';
 import { Conversation } from './conversation';
@@ -58,7 +60,7 @@ export class Gateway {
   upgrade(request: IncomingMessage, stream: Duplex, head: Buffer, address: string): void {
     const refusal = this.#refusalOf(request, address);
     if (refusal) {
-      refuseUpgrade(stream, refusal);
+      refuseStream(stream, refusal);
       return;
     }
     this.#sockets.handleUpgrade(request, stream, head, (connection) => {
@@ -85,7 +87,7 @@ export class Gateway {
       return new Refusal('not_found', `The socket is at ${SOCKET_PATH}.`);
     }
     if (this.context.stopping.aborted) return new Refusal('unavailable', 'The server is stopping.');
-    return this.#lobby.hasRoomFor(address) ? undefined : Refusal.rateLimited(10 * SECOND);
+    return this.#lobby.hasRoomFor(address) ? undefined : tooManyOpen();
   }
 
   /** A phone in a pocket may have no timers to ping with, but its system still answers ours. */
@@ -106,16 +108,3 @@ function onSignOfLife(this: unknown): void {
 
 /** ws closes a socket that has failed, and `close` does the rest. */
 function ignore(): void {}
-
-function refuseUpgrade(stream: Duplex, { code, detail, retryAfterSeconds }: Refusal): void {
-  const status = ERROR_STATUS[code];
-  const body = JSON.stringify({ error: detail });
-  const head = [
-    `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,
-    'Connection: close',
-    'Content-Type: application/json',
-    `Content-Length: ${Buffer.byteLength(body)}`,
-    ...(retryAfterSeconds ? [`Retry-After: ${retryAfterSeconds}`] : []),
-  ];
-  stream.on('error', ignore).end(`${head.join('\r\n')}\r\n\r\n${body}`, () => stream.destroy());
-}

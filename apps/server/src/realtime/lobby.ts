@@ -1,5 +1,5 @@
 import { SECOND } from '@meetup-eta/core';
-import { networksOf } from '../limits/address';
+import { AddressCount } from '../limits/address-count';
 import { Refusal } from '../refusal';
 import type { Connection } from './connection';
 
@@ -9,32 +9,28 @@ const ADDRESSES = 10;
 
 /** Sockets that have yet to say who they are. They cost nothing to open, so they are few and brief. */
 export class Lobby {
-  readonly #waiting = new Map<Connection, { network: string; deadline: NodeJS.Timeout }>();
-  readonly #counts = new Map<string, number>();
+  readonly #deadlines = new Map<Connection, NodeJS.Timeout>();
+  readonly #waiting: AddressCount<Connection>;
 
-  constructor(private readonly perAddress: number) {}
+  constructor(private readonly perAddress: number) {
+    this.#waiting = new AddressCount(perAddress);
+  }
 
   hasRoomFor(address: string): boolean {
-    const count = this.#counts.get(networksOf(address)[0]) ?? 0;
-    return count < this.perAddress && this.#waiting.size < this.perAddress * ADDRESSES;
+    return this.#waiting.hasRoomFor(address) && this.#deadlines.size < this.perAddress * ADDRESSES;
   }
 
   enter(connection: Connection, address: string): void {
-    const [network] = networksOf(address);
     const deadline = setTimeout(() => {
       connection.dismiss(new Refusal('unauthorized', 'No hello came in time.'));
     }, TIME_FOR_HELLO);
-    this.#waiting.set(connection, { network, deadline });
-    this.#counts.set(network, (this.#counts.get(network) ?? 0) + 1);
+    this.#deadlines.set(connection, deadline);
+    this.#waiting.add(connection, address);
   }
 
   leave(connection: Connection): void {
-    const entry = this.#waiting.get(connection);
-    if (!entry) return;
-    clearTimeout(entry.deadline);
+    clearTimeout(this.#deadlines.get(connection));
+    this.#deadlines.delete(connection);
     this.#waiting.delete(connection);
-    const count = (this.#counts.get(entry.network) ?? 0) - 1;
-    if (count > 0) this.#counts.set(entry.network, count);
-    else this.#counts.delete(entry.network);
   }
 }
