@@ -59,6 +59,15 @@ test('stray copies of deleted rows are wiped for good, and every other row stand
   expect(await holdsStrays(server)).toBe(false);
 });
 
+test("a meetup's end, which deletes its statuses, is followed by a sweep", async () => {
+  const { server, host, meetup, connection } = await startWithConnection();
+  await server.pass(MINUTE);
+  churn(connection);
+  ok(await host.act(meetup, 'end'));
+  await server.pass(MINUTE);
+  expect(await holdsStrays(server)).toBe(false);
+});
+
 test('statuses are stored while a sweep goes through a large file', async () => {
   const { server, guest, meetup, connection } = await startWithStrays((db) =>
     db.exec('create table ballast as select zeroblob(100 * 1024 * 1024)'),

@@ -31,6 +31,7 @@ export async function finish(change: Change, at: Instant): Promise<void> {
   const { record, members } = change;
   record.endedAt = at;
   for (const member of members) member.live = null;
+  change.context.storage.noteErasure();
   const codeLivesOn = record.repeatsWeekly && members.length > 0 && (await repeatNextWeek(change));
   if (!codeLivesOn) await retireCode(change.tx.db, record.code, at, 'ended');
 }
