@@ -3,6 +3,7 @@ import { createServer, type Server } from 'node:http';
 import { type AddressInfo, isIPv6 } from 'node:net';
 import { type Clock, SECOND, systemClock } from '@meetup-eta/core';
 import { addressOf, createApp } from './http/app';
+import { IncomingRequest } from './http/incoming-request';
 import { limitConnections } from './http/limit-open';
 import { type ContextOptions, closeContext, openContext } from './open-context';
 import { Gateway } from './realtime/gateway';
@@ -36,8 +37,9 @@ export async function startServer(options: ServerOptions): Promise<RunningServer
   const context = await openContext({ ...options, clock }, stop.signal);
   const gateway = new Gateway(context);
   const app = createApp(context);
-  const http = createServer(TIMEOUTS, app).on('upgrade', (request, socket, head) =>
-    gateway.upgrade(request, socket, head, addressOf(app, request)),
+  const http = createServer({ ...TIMEOUTS, IncomingMessage: IncomingRequest }, app).on(
+    'upgrade',
+    (request, socket, head) => gateway.upgrade(request, socket, head, addressOf(app, request)),
   );
   limitConnections(http, app, context.settings.LIMIT_CONNECTIONS_PER_ADDRESS);
 

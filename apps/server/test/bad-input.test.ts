@@ -1,9 +1,22 @@
-import { endpoints } from '@meetup-eta/core';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
+import { DAY, endpoints } from '@meetup-eta/core';
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { ok, outcomeOf, PLACE } from './support/person';
+import { iso, ok, outcomeOf, PLACE } from './support/person';
 import { startLiveMeetup } from './support/server';
 
 const NOW = { ...PLACE, mode: 'now' };
+
+/** Sends a body in chunks, with headers that `fetch` would add to or refuse. */
+async function stream({ server, token }, method, path, body, headers) {
+  const sending = request(server.url + path, {
+    method,
+    headers: { authorization: `Bearer ${token}`, 'transfer-encoding': 'chunked', ...headers },
+  });
+  const [answer] = await once(sending.end(body), 'response');
+  return { status: answer.statusCode, body: await json(answer).catch(() => undefined) };
+}
 
 test('a bad meetup is refused with the field at fault, and nothing is made', async () => {
   const { host } = await startLiveMeetup(0);
@@ -39,6 +52,51 @@ test('a body that cannot be read gets a clear error', async () => {
   for (const id of ['%E0%A4%A', 'x', '%00']) {
     expect(outcomeOf(await host.get({ id }))).toBe('400 invalid_request');
   }
+});
+
+test('a body in chunks needs its type too, unless it is empty', async () => {
+  const { host, meetup } = await startLiveMeetup(0);
+  const edit = await stream(host, 'PATCH', `/meetups/${meetup.id}`, '{"note":"Back door"}');
+  expect(outcomeOf(edit)).toBe('400 invalid_request');
+  expect(edit.body.error.message).toContain('Content-Type');
+  expect(outcomeOf(await stream(host, 'POST', `/meetups/${meetup.id}/end`, ''))).toBe('204');
+});
+
+test('text in another encoding is refused, not garbled', async () => {
+  const { host } = await startLiveMeetup(0);
+  const body = Buffer.from('{"displayName":"José"}', 'latin1');
+  const answer = await stream(host, 'PATCH', '/me', body, { 'content-type': 'application/json' });
+  expect(outcomeOf(answer)).toBe('400 invalid_request');
+  expect(answer.body.error.message).toContain('UTF-8');
+});
+
+test("an offer of HTTP/2, as Java's client makes, is passed over", async () => {
+  const { host } = await startLiveMeetup(0);
+  const answer = await stream(host, 'POST', '/meetups', JSON.stringify(NOW), {
+    'content-type': 'application/json',
+    connection: 'Upgrade, HTTP2-Settings',
+    upgrade: 'h2c',
+  });
+  expect(ok(answer).meetup).toMatchObject(NOW);
+});
+
+test('a time is read however a script writes its offset, and refused without one', async () => {
+  const { server, host, meetup } = await startLiveMeetup(0);
+  const day = iso(server.clock.now() + 3 * DAY).slice(0, 10);
+  for (const time of ['T17:00Z', 'T19:00+02:00', 'T13:30:00-0330', ' 19:00:00.000000+02']) {
+    const { startsAt } = ok(await host.edit(meetup, { startsAt: day + time })).meetup;
+    expect(startsAt, time).toBe(`${day}T17:00:00.000Z`);
+  }
+  for (const startsAt of [day, `${day}T19:00:00`, '2027-02-30T19:00Z']) {
+    expect((await host.edit(meetup, { startsAt })).body.error.message).toContain('offset');
+  }
+});
+
+test('a token is refused whatever stands for the name of its key', async () => {
+  const { server } = await startLiveMeetup(0);
+  const header = Buffer.from('{"alg":"HS256","kid":{"toString":1}}').toString('base64url');
+  const authorization = `Bearer ${header}.e30.AAAA`;
+  expect((await server.call('GET', '/me', undefined, { authorization })).status).toBe(401);
 });
 
 test('text that is far too long is refused before any work is done on it', async () => {

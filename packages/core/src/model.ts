@@ -3,15 +3,29 @@ import { AVATAR_COUNT } from './limits';
 
 const LAST_INSTANT = Date.UTC(9999, 0);
 
+/** Java leaves out zero seconds, `date +%z` the offset's colon, and Python may put a space for T. */
+function inFullForm(time: string): string {
+  return time
+    .replace(' ', 'T')
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/(:[\d.]+[+-]\d\d)(\d\d)?$/, (_, start, minutes = '00') => `${start}:${minutes}`);
+}
+
+const isoTime = z
+  .string()
+  .overwrite(inFullForm)
+  .check(
+    z.iso.datetime({
+      offset: true,
+      error: 'must be a date and time with Z or an offset, such as 2027-03-19T19:00:00+01:00',
+    }),
+  );
+
 /** An ISO 8601 string on the wire and an `Instant` everywhere else. */
-export const instant = z.codec(
-  z.iso.datetime({ offset: true }),
-  z.number().min(0).max(LAST_INSTANT),
-  {
-    decode: (iso) => Date.parse(iso),
-    encode: (milliseconds) => new Date(milliseconds).toISOString(),
-  },
-);
+export const instant = z.codec(isoTime, z.number().min(0).max(LAST_INSTANT), {
+  decode: (iso) => Date.parse(iso),
+  encode: (milliseconds) => new Date(milliseconds).toISOString(),
+});
 
 export const profileId = z.uuid().brand<'ProfileId'>();
 export type ProfileId = z.output<typeof profileId>;

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { type Endpoint, type EndpointName, endpoints, type ProfileId } from '@meetup-eta/core';
 import express, { type Request, type RequestHandler, type Response, Router } from 'express';
 import * as z from 'zod';
@@ -10,8 +11,18 @@ import { identityCookie } from './identity-cookie';
 export const MAX_BODY_BYTES = 64 * 1024;
 
 const NO_FIELDS = z.strictObject({});
-// A page on another site can post text without asking first, but not JSON.
-const readJson = express.json({ limit: MAX_BODY_BYTES, inflate: false });
+const READING = { limit: MAX_BODY_BYTES, inflate: false };
+const readBody = [
+  // A page on another site can post text without asking first, but not JSON.
+  express.json({
+    ...READING,
+    verify(_request, _response, bytes) {
+      if (!isUtf8(bytes)) throw new Error('Decoding would garble the text');
+    },
+  }),
+  // Only reading a body that comes in chunks tells whether it is empty.
+  express.raw({ ...READING, type: () => true }),
+];
 
 type AnyHandler = (context: Context, call: object) => Promise<unknown>;
 
@@ -21,7 +32,7 @@ export function api(context: Context): Router {
   for (const name of Object.keys(endpoints) as EndpointName[]) {
     const endpoint: Endpoint = endpoints[name];
     const method = endpoint.method.toLowerCase() as Lowercase<Endpoint['method']>;
-    router[method](endpoint.path, readJson, serve(context, endpoint, handlers[name] as AnyHandler));
+    router[method](endpoint.path, readBody, serve(context, endpoint, handlers[name] as AnyHandler));
   }
   return router;
 }
@@ -51,11 +62,10 @@ async function authenticate({ tokens, limits }: Context, request: Request): Prom
   return caller;
 }
 
-function bodyOf({ body, headers }: Request): unknown {
-  if (body === undefined && Number(headers['content-length']) > 0) {
-    throw new Refusal('invalid_request', 'Send the body with Content-Type: application/json.');
-  }
-  return body ?? {};
+function bodyOf({ body }: Request): unknown {
+  if (!Buffer.isBuffer(body)) return body ?? {};
+  if (body.length === 0) return {};
+  throw new Refusal('invalid_request', 'Send the body with Content-Type: application/json.');
 }
 
 function validated(schema: z.ZodType, input: unknown): unknown {

@@ -40,7 +40,7 @@ export class Tokens {
 
   /** Whom a token stands for. It stops working as soon as they are erased. */
   async verify(token: string): Promise<ProfileId> {
-    const { payload } = await jwtVerify(token, ({ kid }) => this.#keyNamed(String(kid)), {
+    const { payload } = await jwtVerify(token, ({ kid = '' }) => this.#keyNamed(kid), {
       algorithms: ['HS256'],
       currentDate: new Date(this.clock.now()),
     }).catch((error) => {
