@@ -70,6 +70,18 @@ describe('road times', () => {
     await expect.poll(shown).toBeOneOf([11, 12]);
   });
 
+  it('reach a waiting member who accepted a move before its field was ready', async () => {
+    const { world, host, guests, id } = await meetInTown([HOMES.ferryLane]);
+    const [{ client }] = guests;
+    const { lat, lon } = HOMES.anchorStreet;
+    await host.client.meetups.edit(id, { destLat: lat, destLon: lon });
+    await expect.poll(() => client.meetups.get(id).meetup.destLat).toBe(lat);
+    client.sharing.acceptDestination(id);
+    await world.server.runMinuteJob();
+    await world.settle();
+    expect(client.sharing.sourceOf(id)).toBe('roads');
+  });
+
   it('work with no signal, even after the app was closed', async () => {
     const { world, guests, id } = await meetInTown([HOMES.ferryLane]);
     const [guest] = guests;

@@ -1,4 +1,4 @@
-import { type Destination, type Instant, MINUTE } from '@meetup-eta/core';
+import { type Destination, type Instant, isSamePlace, MINUTE } from '@meetup-eta/core';
 import { estimateTravel, type Travel } from './estimate';
 import type { Field } from './field';
 import { Pace } from './pace';
@@ -63,7 +63,7 @@ export class Trip {
     if (!this.#estimated) return true;
     const { from, route: before } = this.#estimated;
     // A rebuilt field is no reason: a host could nudge the destination and watch the time respond.
-    if (!isSameWay(before, route) || (route.field && !before.field)) return true;
+    if (!isSameWay(before, route) || (hasField(route) && !hasField(before))) return true;
     const moved = Position.metresBetween(this.#latest.position, from);
     return moved > Math.max(REFRESH_METRES, this.#latest.accuracy);
   }
@@ -94,6 +94,11 @@ export class Trip {
     this.#estimated = { from: this.#latest.position, route, travel };
     return travel;
   }
+}
+
+/** After a move, the field at hand leads to the old place until the new one has come. */
+function hasField({ destination, field }: Route): boolean {
+  return field !== null && isSamePlace(field.destination, destination);
 }
 
 function isSameWay(one: Route, other: Route): boolean {
