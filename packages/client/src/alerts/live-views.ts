@@ -1,4 +1,4 @@
-import { goesLiveAt, type Instant, MINUTE, type View } from '@meetup-eta/core';
+import { goesLiveAt, type Instant, MINUTE, SECOND, type View } from '@meetup-eta/core';
 import { describeLiveView, type LiveViewModel } from '@meetup-eta/wording';
 import type { Parts } from '../parts';
 import { report } from '../runtime/report';
@@ -104,10 +104,10 @@ export class LiveViews {
   }
 
   #describe(stored: View, asOf: Instant, now: Instant): LiveViewModel | null {
-    const { identity, outbox, ports } = this.parts;
+    const { clock, identity, outbox, ports } = this.parts;
     if (!identity.profileId) return null;
     const leaveBy = this.parts.leaveBy.of(stored.meetup.id);
-    return describeLiveView({
+    const model = describeLiveView({
       view: outbox.withMyStatus(stored),
       me: identity.profileId,
       leaveBy: leaveBy?.kind === 'known' ? leaveBy.at : null,
@@ -115,5 +115,7 @@ export class LiveViews {
       now,
       formats: ports.device.formats(),
     });
+    // The system compares it with the device's own clock.
+    return { ...model, staleAt: Math.floor(clock.toDeviceTime(model.staleAt * SECOND) / SECOND) };
   }
 }

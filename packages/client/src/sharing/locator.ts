@@ -1,7 +1,10 @@
-import type { Cancel } from '@meetup-eta/core';
+import { type Cancel, type Instant, SECOND } from '@meetup-eta/core';
 import { type Fix, isFresh } from '@meetup-eta/travel';
 import type { Parts } from '../parts';
 import { Emitter } from '../runtime/emitter';
+
+/** The longest that a new fix takes to be handed over. */
+const DELIVERY = 30 * SECOND;
 
 /** The device's one location watch, shared by every meetup. It passes on fresh fixes only. */
 export class Locator {
@@ -21,7 +24,9 @@ export class Locator {
   /** One fresh fix, or null without permission or signal. It never prompts. */
   async current(): Promise<Fix | null> {
     if (this.parts.permissions.location !== 'granted') return null;
-    return this.latest ?? this.#ifFresh(await this.parts.ports.location.current());
+    if (this.latest) return this.latest;
+    const fix = await this.parts.ports.location.current();
+    return fix && this.#ifFresh(this.#byDeviceClock(fix));
   }
 
   setWatching(isWanted: boolean): void {
@@ -33,7 +38,7 @@ export class Locator {
     } else if (ports.device.isInForeground()) {
       // When-in-use permission lets a watch go on in the background, but not start there.
       this.#stopWatching ??= ports.location.watch(
-        (fix) => this.#receive(fix),
+        (fix) => this.#receive(this.#byDeviceClock(fix)),
         () => permissions.locationLost(),
       );
     }
@@ -45,6 +50,14 @@ export class Locator {
       this.#fixes.emit(fix);
     }
     this.parts.clock.catchUp();
+  }
+
+  /** Android may stamp a fix with the satellites' time, which a wrong clock would take for old. */
+  #byDeviceClock(fix: Fix): Fix {
+    const { clock, ports } = this.parts;
+    const isJustNowBy = (now: Instant): boolean => Math.abs(now - fix.takenAt) <= DELIVERY;
+    const bearsTrueTime = isJustNowBy(clock.now()) && !isJustNowBy(ports.clock.now());
+    return bearsTrueTime ? { ...fix, takenAt: clock.toDeviceTime(fix.takenAt) } : fix;
   }
 
   #ifFresh(fix: Fix | null): Fix | null {
