@@ -1,10 +1,13 @@
 import {
   applyChanges,
   type Changes,
+  type Instant,
   isOver,
+  type LiveStatus,
   type MeetupId,
   type Participant,
   stateAt,
+  toStatusRow,
   type View,
 } from '@meetup-eta/core';
 import type { Parts } from '../parts';
@@ -18,6 +21,8 @@ export class MeetupCache {
   #revision = 0;
   #clearedAt = 0;
   readonly #writtenAt = new Map<MeetupId, number>();
+  /** The `updatedAt` of this device's last acknowledged status. */
+  readonly #acknowledged = new Map<MeetupId, Instant>();
 
   constructor(private readonly parts: Pick<Parts, 'clock' | 'events' | 'identity' | 'tables'>) {}
 
@@ -54,7 +59,9 @@ export class MeetupCache {
 
   put(view: View): void {
     // A view read just before this device's last status was stored must not take that status back.
-    const mine = this.myRow(this.parts.tables.meetups.get(view.meetup.id));
+    // A row that the server made up, as on a move, has no such standing.
+    const cached = this.myRow(this.parts.tables.meetups.get(view.meetup.id));
+    const mine = cached?.updatedAt === this.#acknowledged.get(view.meetup.id) ? cached : undefined;
     const participants = view.participants.map((row) =>
       row.profileId === mine?.profileId && mine.updatedAt > row.updatedAt
         ? { ...row, status: mine.status, etaAt: mine.etaAt, updatedAt: mine.updatedAt }
@@ -68,6 +75,14 @@ export class MeetupCache {
     const view = this.parts.tables.meetups.get(changes.meetupId);
     if (!view?.me.joinedLive) return;
     this.#write({ ...view, participants: applyChanges(view.participants, changes) });
+  }
+
+  /** For a status of this device's that the server has acknowledged. */
+  applyMine(meetupId: MeetupId, status: LiveStatus): void {
+    const { profileId } = this.parts.identity;
+    if (!profileId) return;
+    this.#acknowledged.set(meetupId, status.updatedAt);
+    this.apply({ type: 'changes', meetupId, statuses: [toStatusRow(profileId, status)] });
   }
 
   /** For a meetup that the server has ended, or no longer shows to this member. */

@@ -1,4 +1,4 @@
-import { type LiveStatus, type MeetupId, schema, toStatusRow, type View } from '@meetup-eta/core';
+import { type LiveStatus, type MeetupId, schema, type View } from '@meetup-eta/core';
 import * as z from 'zod';
 import { Failure, isFailure } from '../failure';
 import { PATIENCE, withDeadline } from '../network/deadline';
@@ -19,8 +19,7 @@ export class Outbox {
   myStatus(id: MeetupId): LiveStatus | undefined {
     const { cache, tables } = this.parts;
     const stored = cache.myRow(cache.get(id));
-    const unsent = tables.outbox.get(id);
-    return stored && unsent && unsent.updatedAt >= stored.updatedAt ? unsent : stored;
+    return stored && (tables.outbox.get(id) ?? stored);
   }
 
   /** The view as this device's owner should see it, with their own row ahead of the server's. */
@@ -41,8 +40,10 @@ export class Outbox {
 
   put(id: MeetupId, { status, etaAt }: Omit<LiveStatus, 'updatedAt'>): void {
     // The corrected clock can trail the server's a little, and the server ignores an older write.
-    const updatedAt = Math.max(this.parts.clock.now(), this.myStatus(id)?.updatedAt ?? 0);
-    this.parts.tables.outbox.set(id, { status, etaAt, updatedAt });
+    const { cache, clock, tables } = this.parts;
+    const earlier = [cache.myRow(cache.get(id)), tables.outbox.get(id)];
+    const updatedAt = Math.max(clock.now(), ...earlier.map((each) => each?.updatedAt ?? 0));
+    tables.outbox.set(id, { status, etaAt, updatedAt });
     this.#flush(id);
   }
 
@@ -60,8 +61,10 @@ export class Outbox {
         const text = await this.#send(id, status);
         if (!identity.profileId || !cache.get(id)) return;
         tables.sent.set(id, { text, sentAt: this.parts.clock.now() });
-        const statuses = [toStatusRow(identity.profileId, status)];
-        cache.apply({ type: 'changes', meetupId: id, statuses });
+        cache.applyMine(id, status);
+        // A newer row gave way if a move made it, and stands if another device did. Only the server knows.
+        const isContested = (cache.myRow(cache.get(id))?.updatedAt ?? 0) > status.updatedAt;
+        if (isContested) await sync.fetchAll();
       } catch (error) {
         if (!isFailure(error) || error.isTemporary) throw error;
         if (error.code === 'ended') cache.markEnded(id);
