@@ -34,6 +34,11 @@ export class Alerts {
     return record !== undefined && record.at <= this.parts.clock.now();
   }
 
+  /** Lets an alert be shown once more. */
+  rearm(id: string): void {
+    if (this.wasShown(id)) this.parts.tables.alerts.delete(id);
+  }
+
   showOnce(alert: Alert): void {
     const { events, permissions, ports, tables } = this.parts;
     if (this.wasShown(alert.id)) return;

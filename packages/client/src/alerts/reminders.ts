@@ -9,6 +9,8 @@ import { wentLiveAlert } from './alerts';
 const MOST_PENDING = 60;
 /** Where the system may fire an alarm late, it is set this much early. */
 const ALLOWANCE_FOR_DRIFT = 5 * MINUTE;
+/** An alert that has come, and is then due this far ahead, came for a trip that no longer holds. */
+const WORTH_REPEATING = 10 * MINUTE;
 
 type Needs = Pick<
   Parts,
@@ -40,6 +42,7 @@ export class Reminders {
       // Of several that fell due unseen, only the last still says something.
       const due = planned.filter(({ at }) => at <= now).at(-1);
       if (due) alerts.showOnce(due);
+      for (const { id, at } of planned) if (at - now >= WORTH_REPEATING) alerts.rearm(id);
       upcoming.push(...planned.filter(({ id, at }) => at > now && !alerts.wasShown(id)));
     }
     upcoming.sort((one, other) => one.at - other.at);
