@@ -17,6 +17,7 @@ export function run(parts: Parts): Cancel {
   const reconcilers = [
     parts.account,
     parts.sync,
+    parts.trips,
     parts.fields,
     parts.sharing,
     parts.leaveBy,

@@ -1,5 +1,6 @@
 import {
   type Cancel,
+  isOver,
   type MeetupId,
   type Notice,
   SECOND,
@@ -55,7 +56,11 @@ export class Sync {
     const wasOvertaken = cache.watchForWrites();
     const { meetups, notices } = await api.call('getMe', { once: true });
     const listed = new Set(meetups.map(({ meetup }) => meetup.id));
-    for (const view of meetups) if (!wasOvertaken(view.meetup.id)) cache.put(view);
+    for (const view of meetups) {
+      const { id, state } = view.meetup;
+      const isDismissed = isOver(state) && !cache.get(id);
+      if (!isDismissed && !wasOvertaken(id)) cache.put(view);
+    }
     for (const id of cache.unsettled())
       if (!listed.has(id) && !wasOvertaken(id)) cache.markEnded(id);
     inbox.receive(notices);

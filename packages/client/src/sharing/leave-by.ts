@@ -123,7 +123,7 @@ export class LeaveByTimes {
         route.destination,
         route.mode,
         route.field?.destination,
-        isClose,
+        isClose && refreshAt,
       ]);
       if (!isDue || this.#tried.get(meetup.id) === reason) continue;
       this.#tried.set(meetup.id, reason);

@@ -92,9 +92,9 @@ export class Sharing {
   reconcile(): void {
     const { cache, locator, outbox, trips } = this.parts;
     const expected = new Set<MeetupId>();
-    for (const { meetup } of cache.current()) {
+    for (const { meetup, me } of cache.current()) {
       const { id } = meetup;
-      const { arrivedAt, setOffAt } = trips.get(id);
+      const { arrivedAt, givenEtaAt, setOffAt } = trips.get(id);
       // The server resets arrivals on a move, but not one that was made offline and sent after it.
       const isLeftBehind = arrivedAt && !isSamePlace(arrivedAt, destinationOf(meetup));
       if (isLeftBehind && outbox.myStatus(id)?.status === 'arrived') this.#setStatus(id, 'waiting');
@@ -102,7 +102,8 @@ export class Sharing {
       const status = outbox.myStatus(id)?.status;
       if (status && isExpected(status)) expected.add(id);
       // A meetup that was moved or put off starts its trip anew.
-      if ((status ?? 'waiting') === 'waiting' && (setOffAt !== null || arrivedAt !== null)) {
+      const hadBegun = setOffAt !== null || arrivedAt !== null;
+      if (me.joinedLive ? status === 'waiting' && hadBegun : hadBegun || givenEtaAt !== null) {
         trips.update(id, { setOffAt: null, arrivedAt: null, givenEtaAt: null });
       }
     }

@@ -43,6 +43,15 @@ export class Trips {
     return meetup.arrivalRadius > accepted.radius ? 'widened' : null;
   }
 
+  /** Stores what a weekly meetup inherits, since last week's may be dismissed at any time. */
+  reconcile(): void {
+    const { cache, tables } = this.parts;
+    for (const { meetup } of cache.current()) {
+      const inherited = !tables.trips.get(meetup.id) && this.#fromLastWeek(meetup.id);
+      if (inherited) tables.trips.set(meetup.id, inherited);
+    }
+  }
+
   /** A weekly meetup keeps its code, and its members keep their way of getting there. */
   #fromLastWeek(id: MeetupId): TripRecord | undefined {
     const { meetups, trips } = this.parts.tables;

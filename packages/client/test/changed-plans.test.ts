@@ -1,0 +1,97 @@
+import { DAY, HOUR, MINUTE } from '@meetup-eta/core';
+import { describe, expect, it } from 'vitest';
+import { away, minutesAway } from '../../../tests/support/places';
+import { twoFriends } from './scene';
+
+const SEVEN = Date.parse('2027-01-08T19:00:00Z');
+const atSeven = (now, plan = {}) => ({
+  world: { now: `2027-01-08T${now}:00Z` },
+  plan: { startsAt: SEVEN, ...plan },
+});
+const remindersOf = ({ device }) =>
+  device.notifier.shown.filter(({ id }) => id.startsWith('leave_by')).map(({ at }) => at);
+
+describe('a meetup that is put off', () => {
+  it('forgets the time that a waiting member gave for the old start', async () => {
+    const { world, mara, sam, id, seen } = await twoFriends(atSeven('18:10'));
+    sam.client.sharing.giveTime(id, SEVEN + 10 * MINUTE);
+    await mara.client.meetups.edit(id, { startsAt: SEVEN + DAY });
+    await world.advance(DAY);
+    for (const { client } of [mara, sam]) await client.meetups.joinLive(id);
+    expect((await seen()).etaAt).toBe(SEVEN + DAY);
+  });
+
+  it('estimates leave-by again two hours before the new start', async () => {
+    const { world, mara, sam, id, gps } = await twoFriends(atSeven('16:00'));
+    await world.advanceTo(SEVEN - 2 * HOUR);
+    await mara.client.meetups.edit(id, { startsAt: SEVEN + DAY });
+    await world.settle();
+    gps.moveTo(minutesAway(50));
+    await world.advance(DAY);
+    expect(sam.client.leaveBy.of(id).travelMinutes).toBe(50);
+  });
+});
+
+describe('a reminder that has come', () => {
+  it('comes again once a mistaken way of travelling is put right', async () => {
+    const { world, sam, id } = await twoFriends(atSeven('17:00'));
+    sam.client.sharing.setMode(id, 'walk');
+    await world.settle();
+    sam.client.sharing.setMode(id, 'drive');
+    await world.advanceTo(SEVEN - 27 * MINUTE);
+    expect(remindersOf(sam)).toEqual([SEVEN - 2 * HOUR, SEVEN - 27 * MINUTE]);
+  });
+
+  it('does not come again for a leave-by that slips by a few minutes', async () => {
+    const { world, sam, id } = await twoFriends(atSeven('17:00'));
+    await world.advanceTo(SEVEN - 27 * MINUTE);
+    sam.client.sharing.giveTravelMinutes(id, 19);
+    await world.pass(10 * MINUTE, { step: 5 * MINUTE });
+    expect(remindersOf(sam)).toEqual([SEVEN - 27 * MINUTE]);
+  });
+});
+
+describe('a meetup that is moved while a member is offline', () => {
+  it.each([
+    ['pause', 'paused'],
+    ['setOff', 'on_the_way'],
+  ])('keeps what they last said: %s', async (step, status) => {
+    const { world, mara, sam, id, seen } = await twoFriends();
+    sam.device.setOnline(false);
+    sam.client.sharing[step](id);
+    await world.advance(20_000);
+    const { lat, lon } = away(900, 90);
+    await mara.client.meetups.edit(id, { destLat: lat, destLon: lon });
+    await world.advance(20_000);
+    sam.device.setOnline(true);
+    expect(await seen()).toMatchObject({ status, etaAt: null });
+    expect(sam.client.outbox.myStatus(id).status).toBe(status);
+    await world.pass(2 * MINUTE);
+    expect((await seen()).status).toBe(status);
+  });
+});
+
+describe('a weekly meetup', () => {
+  it("keeps typed minutes and their reminder when last week's is dismissed", async () => {
+    const { world, mara, sam, id, code } = await twoFriends(
+      atSeven('18:10', { repeatsWeekly: true }),
+    );
+    sam.client.sharing.setMode(id, 'transit');
+    sam.client.sharing.giveTravelMinutes(id, 35);
+    await mara.client.meetups.end(id);
+    await world.settle();
+    sam.client.meetups.dismiss(id);
+    await sam.relaunch();
+    const next = sam.client.meetups.withCode(code).meetup;
+    expect(sam.client.leaveBy.of(next.id).at).toBe(SEVEN + 7 * DAY - 40 * MINUTE);
+  });
+});
+
+it('leaves a dismissed meetup off the device while the server still lists it', async () => {
+  const { world, mara, sam, id } = await twoFriends();
+  await mara.client.meetups.end(id);
+  await world.settle();
+  sam.client.meetups.dismiss(id);
+  await sam.relaunch();
+  expect(sam.client.meetups.all()).toEqual([]);
+});
