@@ -2,6 +2,7 @@ import { rmSync } from 'node:fs';
 import { DAY, MINUTE, SECOND } from '@meetup-eta/core';
 import { describe, expect, it } from 'vitest';
 import { gather, rowOf, statusesSentBy } from '../../../tests/support/gather';
+import { bytesUnder } from '../../../tests/support/leaks';
 import { AT_NOODLE_BAR } from '../../../tests/support/places';
 import { startWorld } from '../../../tests/support/start-world';
 import { homeModel } from '../src';
@@ -150,6 +151,24 @@ describe('an identity', () => {
     await world.settle();
     expect(names()).toEqual(['Mara']);
     expect(sam.device.storage.secrets.size).toBe(0);
+  });
+
+  it('is erased on the server even if the answer to its sign-up was lost', async () => {
+    const world = await startWorld();
+    const mara = await world.addPerson(null);
+    const { network } = mara.device;
+    const deliver = network.fetch;
+    network.fetch = async (...request) => {
+      await deliver(...request);
+      throw new TypeError('Network request failed');
+    };
+    await mara.client.identity.setProfile({ displayName: 'NAME-MARKER', avatarId: 5 });
+    await expect.poll(() => bytesUnder(world.dataDir).includes('NAME-MARKER')).toBe(true);
+
+    network.fetch = deliver;
+    await mara.client.account.eraseEverything();
+    await expect.poll(() => mara.device.storage.secrets.size).toBe(0);
+    expect(bytesUnder(world.dataDir).includes('NAME-MARKER')).toBe(false);
   });
 
   it('is carried to another device by a link that works once', async () => {

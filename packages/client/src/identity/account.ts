@@ -76,7 +76,8 @@ export class Account {
   /** Erases the device at once, and the server as soon as it can be reached. */
   async eraseEverything(): Promise<void> {
     const { cache, erasures, errands, identity, ports, socket, store } = this.parts;
-    if (identity.credentials) await erasures.add(identity.credentials);
+    const { profileId, secret } = identity;
+    if (secret) await erasures.add({ profileId, secret });
     errands.cancelAll();
     const forgotten = identity.forget();
     socket.stop();

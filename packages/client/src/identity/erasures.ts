@@ -1,42 +1,45 @@
-import type { ProfileId } from '@meetup-eta/core';
 import { ignoring } from '../failure';
 import type { Errands } from '../network/errands';
 import type { Http } from '../network/http';
+import type { Erasure } from '../storage/records';
 import type { SecretRecord } from '../storage/secret-record';
 
-interface Credentials {
-  profileId: ProfileId;
-  secret: string;
-}
+const NOBODY = { displayName: '?', avatarId: 0 };
 
 /** Deleted identities, kept only until the server has erased them too. */
 export class Erasures {
   constructor(
-    private readonly record: SecretRecord<Credentials[]>,
+    private readonly record: SecretRecord<Erasure[]>,
     private readonly http: Http,
     private readonly errands: Errands,
   ) {}
 
-  get pending(): Credentials[] {
+  get pending(): Erasure[] {
     return this.record.value ?? [];
   }
 
-  async add(credentials: Credentials): Promise<void> {
-    await this.record.save([...this.pending, credentials]);
+  async add(erasure: Erasure): Promise<void> {
+    await this.record.save([...this.pending, erasure]);
   }
 
   send(): void {
-    for (const credentials of this.pending) {
-      this.errands.ensure(`erase ${credentials.profileId}`, () => this.#erase(credentials));
+    for (const erasure of this.pending) {
+      this.errands.ensure(`erase ${erasure.secret}`, () => this.#erase(erasure));
     }
   }
 
-  async #erase(credentials: Credentials): Promise<void> {
-    await this.http
-      .call('createToken', { body: credentials, once: true })
+  async #erase(erasure: Erasure): Promise<void> {
+    await this.#signIn(erasure)
       .then(({ token }) => this.http.call('deleteMe', { once: true }, token))
       .catch(ignoring('unknown_identity'));
-    const rest = this.pending.filter((each) => each !== credentials);
+    const rest = this.pending.filter((each) => each !== erasure);
     await this.record.save(rest.length > 0 ? rest : null);
+  }
+
+  /** A sign-up that got no answer may have gone through. Repeating it finds that identity. */
+  #signIn({ profileId, secret }: Erasure): Promise<{ token: string }> {
+    return profileId
+      ? this.http.call('createToken', { body: { profileId, secret }, once: true })
+      : this.http.call('createIdentity', { body: { ...NOBODY, secret }, once: true });
   }
 }

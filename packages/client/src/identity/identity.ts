@@ -49,6 +49,11 @@ export class Identity implements TokenSource {
     return known?.profileId ? { profileId: known.profileId, secret: known.secret } : null;
   }
 
+  /** Null until onboarding is done. */
+  get secret(): string | null {
+    return this.record.value?.secret ?? null;
+  }
+
   get isProfileSent(): boolean {
     return this.record.value?.isProfileSent ?? true;
   }

@@ -82,6 +82,5 @@ export const identityRecord = z.object({
 export type IdentityRecord = z.output<typeof identityRecord>;
 
 /** Identities that the server has yet to erase. */
-export const erasuresRecord = z.array(
-  z.object({ profileId: schema.profileId, secret: z.string() }),
-);
+export const erasuresRecord = z.array(identityRecord.pick({ profileId: true, secret: true }));
+export type Erasure = z.output<typeof erasuresRecord>[number];
