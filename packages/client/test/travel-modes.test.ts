@@ -1,0 +1,45 @@
+import { MINUTE } from '@meetup-eta/core';
+import { describe, expect, it } from 'vitest';
+import { away } from '../../../tests/support/places';
+import { twoFriends } from './scene';
+
+const SEVEN = Date.parse('2027-01-08T19:00:00Z');
+
+it.each([
+  ['drive', 9],
+  ['cycle', 27],
+  ['walk', 84],
+])('leave-by allows for 6 km by %s', async (mode, minutes) => {
+  const { world, sam, id } = await twoFriends({
+    world: { now: '2027-01-08T12:00:00Z' },
+    plan: { startsAt: SEVEN },
+    at: away(6000),
+  });
+  sam.client.sharing.setMode(id, mode);
+  await world.settle();
+  await sam.relaunch();
+  expect(sam.client.leaveBy.of(id).at).toBe(SEVEN - (minutes + 5) * MINUTE);
+});
+
+describe('transit', () => {
+  it('has no time until minutes are given, then counts them from setting off', async () => {
+    const { world, sam, id, seen, gps } = await twoFriends({ plan: { startsAt: SEVEN } });
+    sam.client.sharing.setMode(id, 'transit');
+    expect((await seen()).etaAt).toBeNull();
+    expect(sam.client.leaveBy.of(id)).toEqual({ kind: 'transit' });
+
+    sam.client.sharing.giveTravelMinutes(id, 37);
+    expect((await seen()).etaAt).toBe(SEVEN);
+    expect(sam.client.leaveBy.of(id).at).toBe(SEVEN - 42 * MINUTE);
+
+    await world.advanceTo(SEVEN - 30 * MINUTE);
+    sam.client.sharing.setOff(id);
+    gps.moveTo(null);
+    await sam.relaunch();
+    await world.advance(10 * MINUTE);
+    expect(await seen()).toMatchObject({ etaAt: SEVEN + 7 * MINUTE, updatedAt: world.clock.now() });
+
+    gps.moveTo(away(20));
+    expect((await seen()).status).toBe('arrived');
+  });
+});
