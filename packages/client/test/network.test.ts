@@ -176,6 +176,7 @@ describe('an identity', () => {
     const ticket = new URL(await sam.client.account.createHandoffLink()).searchParams.get('ticket');
     const phone = await world.addPerson('Sam again');
     await phone.client.account.redeemHandoff(ticket);
+    await world.settle();
     phone.client.sharing.arrive(id);
     await world.settle();
     expect(mara.client.meetups.get(id).participants.map(({ status }) => status)).toEqual([

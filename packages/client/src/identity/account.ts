@@ -52,6 +52,7 @@ export class Account {
   /** A single-use link that opens the phone app as this same person. */
   async createHandoffLink(): Promise<string> {
     const { ticket } = await this.parts.api.call('createHandoff', {});
+    this.parts.preferences.update({ hasHandedOver: true });
     const query = new URLSearchParams({ ticket, server: this.parts.serverUrl });
     return `${APP_SCHEME}://handoff?${query}`;
   }

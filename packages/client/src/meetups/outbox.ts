@@ -1,4 +1,11 @@
-import { type LiveStatus, type MeetupId, schema, type View } from '@meetup-eta/core';
+import {
+  isExpected,
+  type LiveStatus,
+  type MeetupId,
+  type Status,
+  schema,
+  type View,
+} from '@meetup-eta/core';
 import * as z from 'zod';
 import { Failure, isFailure } from '../failure';
 import { PATIENCE, withDeadline } from '../network/deadline';
@@ -6,12 +13,23 @@ import type { Parts } from '../parts';
 
 type Needs = Pick<
   Parts,
-  'api' | 'cache' | 'clock' | 'connection' | 'errands' | 'identity' | 'socket' | 'sync' | 'tables'
+  | 'api'
+  | 'cache'
+  | 'clock'
+  | 'connection'
+  | 'errands'
+  | 'identity'
+  | 'preferences'
+  | 'socket'
+  | 'sync'
+  | 'tables'
 >;
 
 /** One slot per meetup, holding the newest status that the server has not yet stored. */
 export class Outbox {
   #lastFrameId = 0;
+  /** What this device took its status to be when it queued the next. */
+  readonly #basis = new Map<MeetupId, Status | undefined>();
 
   constructor(private readonly parts: Needs) {}
 
@@ -43,28 +61,32 @@ export class Outbox {
     const { cache, clock, tables } = this.parts;
     const earlier = [cache.myRow(cache.get(id)), tables.outbox.get(id)];
     const updatedAt = Math.max(clock.now(), ...earlier.map((each) => each?.updatedAt ?? 0));
+    if (!tables.outbox.get(id)) this.#noteBasis(id);
     tables.outbox.set(id, { status, etaAt, updatedAt });
     this.#flush(id);
   }
 
   /** Sends what was left when the app last closed. */
   resume(): void {
-    for (const [id] of this.parts.tables.outbox.entries()) this.#flush(id);
+    for (const [id] of this.parts.tables.outbox.entries()) {
+      this.#noteBasis(id);
+      this.#flush(id);
+    }
+  }
+
+  #noteBasis(id: MeetupId): void {
+    const { cache } = this.parts;
+    this.#basis.set(id, cache.myRow(cache.get(id))?.status);
   }
 
   #flush(id: MeetupId): void {
-    const { cache, errands, identity, sync, tables } = this.parts;
+    const { cache, errands, preferences, sync, tables } = this.parts;
     errands.run(`status ${id}`, async () => {
       const status = tables.outbox.get(id);
       if (!status) return;
       try {
-        const text = await this.#send(id, status);
-        if (!identity.profileId || !cache.get(id)) return;
-        tables.sent.set(id, { text, sentAt: this.parts.clock.now() });
-        cache.applyMine(id, status);
-        // A newer row gave way if a move made it, and stands if another device did. Only the server knows.
-        const isContested = (cache.myRow(cache.get(id))?.updatedAt ?? 0) > status.updatedAt;
-        if (isContested) await sync.fetchAll();
+        const needsCheck = preferences.current.hasHandedOver && isExpected(status.status);
+        if (!needsCheck || !(await this.#isOverruled(id, status))) await this.#deliver(id, status);
       } catch (error) {
         if (!isFailure(error) || error.isTemporary) throw error;
         if (error.code === 'ended') cache.markEnded(id);
@@ -72,6 +94,26 @@ export class Outbox {
       }
       if (tables.outbox.get(id) === status) tables.outbox.delete(id);
     });
+  }
+
+  /** A browser that slept while the phone app paused or arrived must not undo that on waking. */
+  async #isOverruled(id: MeetupId, { status }: LiveStatus): Promise<boolean> {
+    const { cache, sync } = this.parts;
+    await sync.fetchAll();
+    const stored = cache.myRow(cache.get(id))?.status;
+    return stored !== status && stored !== this.#basis.get(id);
+  }
+
+  async #deliver(id: MeetupId, status: LiveStatus): Promise<void> {
+    const { cache, identity, sync, tables } = this.parts;
+    const text = await this.#send(id, status);
+    if (!identity.profileId || !cache.get(id)) return;
+    tables.sent.set(id, { text, sentAt: this.parts.clock.now() });
+    cache.applyMine(id, status);
+    this.#noteBasis(id);
+    // A newer row gave way if a move made it, and stands if another device did. Only the server knows.
+    const isContested = (cache.myRow(cache.get(id))?.updatedAt ?? 0) > status.updatedAt;
+    if (isContested) await sync.fetchAll();
   }
 
   /** Resolves with the message as it was sent, once the server has stored it. */

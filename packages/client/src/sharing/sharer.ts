@@ -27,12 +27,15 @@ export class Sharer {
   readonly stop: Cancel;
   readonly #trip = new Trip();
   readonly #estimator: EtaEstimator;
+  /** The last time that this device shared. Any other comes from the same person's other device. */
+  #ownEtaAt: Instant | null;
 
   constructor(
     private readonly parts: SharerNeeds,
     private readonly id: MeetupId,
   ) {
     this.#estimator = new EtaEstimator(parts, this.#trip);
+    this.#ownEtaAt = parts.outbox.myStatus(id)?.etaAt ?? null;
     this.stop = repeat(parts.clock, BEAT, () => this.#beat());
   }
 
@@ -58,7 +61,8 @@ export class Sharer {
   /** The time to go with a new status or a new choice. */
   freshEta(meetup: Meetup, status: ExpectedStatus): Instant | null {
     this.#estimator.expire();
-    return this.#estimate(meetup, status);
+    this.#ownEtaAt = this.#estimate(meetup, status);
+    return this.#ownEtaAt;
   }
 
   /** Between beats: sends the time if it has come, gone or moved by enough. */
@@ -70,16 +74,26 @@ export class Sharer {
     if (this.source === 'no_fix' || etaAt === shared.etaAt) return;
     const isSmall =
       etaAt !== null && shared.etaAt !== null && Math.abs(etaAt - shared.etaAt) < WORTH_SENDING;
-    if (!isSmall) this.parts.outbox.put(this.id, { status, etaAt });
+    if (!isSmall) this.#share({ status, etaAt }, shared);
   }
 
   #beat(): void {
     const now = this.#situation();
     if (!now) return;
-    const etaAt = this.freshEta(now.meetup, now.status);
+    this.#estimator.expire();
+    const etaAt = this.#estimate(now.meetup, now.status);
     // With no fix there is no news. The last time stands, and the group sees it grow stale.
     if (this.source === 'no_fix' && now.shared.etaAt !== null) return;
-    this.parts.outbox.put(this.id, { status: now.status, etaAt });
+    this.#share({ status: now.status, etaAt }, now.shared);
+  }
+
+  /** Gives way while another device keeps up a time, or each would answer the other without end. */
+  #share(status: Omit<LiveStatus, 'updatedAt'>, shared: LiveStatus): void {
+    const { clock, outbox } = this.parts;
+    const isAnothers = shared.etaAt !== null && shared.etaAt !== this.#ownEtaAt;
+    if (isAnothers && clock.now() - shared.updatedAt < 2 * BEAT) return;
+    this.#ownEtaAt = status.etaAt;
+    outbox.put(this.id, status);
   }
 
   #estimate(meetup: Meetup, status: ExpectedStatus): Instant | null {

@@ -10,6 +10,7 @@ const DEFAULTS: PreferencesRecord = {
   clockOffset: 0,
   hasPush: false,
   hasLiveViewPush: false,
+  hasHandedOver: false,
   toRejoin: [],
 };
 

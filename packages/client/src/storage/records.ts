@@ -64,6 +64,8 @@ export const preferencesRecord = z.object({
   hasPush: z.boolean(),
   /** Whether a push starts its live views. */
   hasLiveViewPush: z.boolean(),
+  /** Whether it has made a link for the phone app, which may now be speaking for the same person. */
+  hasHandedOver: z.boolean(),
   /** Meetups of an identity that the server no longer knew. */
   toRejoin: z.array(z.object({ name: z.string(), code: z.string() })),
 });
