@@ -17,10 +17,15 @@ export function wallTimeAt(instant: Instant, zone: string): WallTime {
 
 /** A time that a clock change skips moves forward; one that it repeats means the first. */
 export function instantOf(wallTime: WallTime, zone: string): Instant {
-  return DateTime.fromObject(wallTime, { zone }).toMillis();
+  return firstOf(DateTime.fromObject(wallTime, { zone }));
 }
 
 /** The same local time a week on, whatever the clocks do in between. */
 export function aWeekAfter(instant: Instant, zone: string): Instant {
-  return DateTime.fromMillis(instant, { zone }).plus({ weeks: 1 }).toMillis();
+  return firstOf(DateTime.fromMillis(instant, { zone }).plus({ weeks: 1 }));
+}
+
+/** Left to itself, Luxon reads a repeated hour by the offset in force today. */
+function firstOf(time: DateTime): Instant {
+  return Math.min(...time.getPossibleOffsets().map((each) => each.toMillis()));
 }

@@ -7,3 +7,10 @@ it('repeats at the same local time across a clock change', () => {
   expect(wallTimeAt(second, 'Europe/London')).toMatchObject({ day: 30, hour: 19 });
   expect(new Date(second).toISOString()).toBe('2027-03-30T18:00:00.000Z');
 });
+
+it.each([
+  ['Europe/London', { month: 10, day: 31, hour: 1 }, '2027-10-31T00:30:00Z'],
+  ['Australia/Sydney', { month: 4, day: 4, hour: 2 }, '2027-04-03T15:30:00Z'],
+])('takes an hour that %s repeats to mean the first', (zone, wall, first) => {
+  expect(instantOf({ year: 2027, minute: 30, ...wall }, zone)).toBe(Date.parse(first));
+});
