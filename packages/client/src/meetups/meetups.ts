@@ -56,10 +56,12 @@ export class Meetups {
 
   /** "Join now" on a saved plan. If the place has moved since, it still waits to be accepted. */
   async joinLive(id: MeetupId): Promise<void> {
-    const { api, trips } = this.parts;
+    const { api, sync, trips } = this.parts;
     const { meetup } = this.#known(id);
     if (!trips.get(id).accepted) trips.accept(meetup);
     await this.#keep(id, api.call('joinMeetup', { body: { code: meetup.code, intent: 'join' } }));
+    // Callers go on to set off, which cannot wait for a socket that has yet to tell of the join.
+    if (!this.get(id)?.me.joinedLive) await sync.fetchAll();
   }
 
   async edit(id: MeetupId, changes: MeetupChanges): Promise<void> {
