@@ -5,6 +5,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Avatar } from '../../ui/avatar';
+import { BigClock } from '../../ui/big-clock';
 import { Card } from '../../ui/card';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
@@ -33,16 +34,18 @@ export function LiveCard({ card }: { card: MeetupCard }): ReactElement {
           </View>
           <Icon glyph={ChevronRight} color="accent" />
         </View>
-        {headline && headline.value !== words.time.none && (
-          <View>
-            {headline.label ? (
+        {headline &&
+          headline.value !== words.time.none &&
+          (headline.label ? (
+            <View>
               <Text variant="label" color="accent">
                 {headline.label}
               </Text>
-            ) : null}
-            <Text variant={headline.label ? 'display' : 'hero'}>{headline.value}</Text>
-          </View>
-        )}
+              <BigClock time={headline.value} />
+            </View>
+          ) : (
+            <Text variant="hero">{headline.value}</Text>
+          ))}
         <View style={styles.line}>
           {card.avatarIds.length > 0 && (
             <View style={styles.avatars}>

@@ -1,6 +1,6 @@
-import { splitClock } from '@meetup-eta/client/meetup-models';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { BigClock } from '../../ui/big-clock';
 import { Text } from '../../ui/text';
 import type { ColorName } from '../../ui/theme';
 
@@ -21,23 +21,12 @@ export function BigTime({
   labelColor,
   color,
 }: BigTimeProps): ReactElement {
-  const { before, digits, after } = splitClock(time);
-  const small = (text: string): ReactElement | null =>
-    text ? (
-      <Text variant="title" color={color}>
-        {text}
-      </Text>
-    ) : null;
   return (
     <View accessible role="heading" {...{ 'aria-level': 2 }} aria-label={`${label} ${spokenTime}`}>
       <Text variant="label" color={labelColor}>
         {label}
       </Text>
-      <Text variant="display" color={color}>
-        {small(before)}
-        {digits}
-        {small(after)}
-      </Text>
+      <BigClock time={time} color={color} />
     </View>
   );
 }
