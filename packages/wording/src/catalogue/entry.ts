@@ -58,7 +58,6 @@ export const entry = {
     happeningNow: 'Happening now',
     liveSharing: 'The group sees your name, status and arrival time. Never where you are.',
     planSharing: 'Your name stays hidden until the plan goes live and you join.',
-    youAre: (animal: string) => `You're the ${animal.toLowerCase()}`,
     changeAvatar: 'Change avatar',
     askForLink: 'Ask whoever invited you for a new link.',
     unreachable: "Can't load this invitation",

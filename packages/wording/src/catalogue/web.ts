@@ -18,7 +18,7 @@ export const web = {
   },
   openInApp: {
     title: 'Open in the app',
-    subtitle: 'It keeps sharing with the screen locked',
+    subtitle: 'Keeps sharing when locked',
     message:
       "If Meetup Eta is installed on this phone, it takes over your name and meetups, so you don't appear twice. You can close this tab afterwards.",
     action: 'Open the app',

@@ -17,14 +17,13 @@ interface AvatarChoiceProps {
 
 /** The avatar that was picked for a guest, which opens the others. */
 export function AvatarChoice({ avatarId, isChoosing, onPress }: AvatarChoiceProps): ReactElement {
-  const animal = words.common.avatars[avatarId] ?? '';
   return (
     <Touchable aria-expanded={isChoosing} onPress={onPress} style={styles.row}>
       <RowContent
         strong
         leading={<Avatar avatarId={avatarId} size={56} />}
-        title={words.entry.join.youAre(animal)}
-        subtitle={words.entry.join.changeAvatar}
+        title={words.entry.join.changeAvatar}
+        subtitle={words.common.avatars[avatarId]}
       />
       <View style={styles.chevron}>
         <Icon glyph={isChoosing ? ChevronUp : ChevronDown} color="muted" />

@@ -55,8 +55,11 @@ function Board({ view }: { view: View }): ReactElement {
   );
   // Nothing is shared until this is answered, so it must not scroll out of sight.
   const isAsking = trip.hindrance?.remedy === 'accept' && !isCramped;
+  // Location may stay off for the whole trip, so saying so must not push the people out of sight.
+  const isAside = trip.hindrance?.remedy === 'settings';
   const extras = (
     <>
+      {isAside && hindrance}
       {trip.needsFixes && <KeepScreenOn />}
       {isCramped && <TimeChips {...mine} />}
       {loose.length > 0 && <StepButtons {...mine} steps={loose} />}
@@ -88,7 +91,7 @@ function Board({ view }: { view: View }): ReactElement {
             <>
               <MeetupHeader view={view} />
               <GroupTime {...group} />
-              {!isAsking && hindrance}
+              {!isAsking && !isAside && hindrance}
               <LeaveByBanner meetup={meetup} />
               {live.isLarge && extras}
             </>

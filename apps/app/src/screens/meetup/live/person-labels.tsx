@@ -46,7 +46,13 @@ export function NameLine({ stacked, ...person }: NameProps): ReactElement {
       <Text variant="strong" centered={stacked} style={styles.name}>
         {person.name}
       </Text>
-      <RoleBadges {...person} />
+      {stacked ? (
+        <View style={styles.badges}>
+          <RoleBadges {...person} />
+        </View>
+      ) : (
+        <RoleBadges {...person} />
+      )}
     </View>
   );
 }
@@ -63,6 +69,13 @@ export function RoleBadges({ isHost, isMe, onTint }: RoleProps): ReactElement {
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6 },
   stack: { maxWidth: '100%', alignItems: 'center', gap: 2 },
+  badges: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: 4,
+  },
   // Stacked accents would otherwise climb over the rows above.
   name: { maxWidth: '100%', overflow: 'hidden' },
 });
