@@ -27,6 +27,19 @@ describe('a subscriber', () => {
     expect(sender.ofType('changes')).toEqual([]);
   });
 
+  test('is understood when its frames come in pieces', async () => {
+    const { guest, meetup } = await startLiveMeetup();
+    const socket = await guest.connect(meetup);
+    for (const pieces of [
+      ['{"type"', ':"ping"}'],
+      ['{"type":"ping"}'],
+      ['{', '"type":"ping"', '}'],
+    ]) {
+      for (const piece of pieces) socket.ws.send(piece, { fin: piece === pieces.at(-1) });
+    }
+    await expect.poll(() => socket.ofType('pong')).toHaveLength(3);
+  });
+
   test('who has only saved hears nothing at all of what the group does', async () => {
     const { server, host, guests, meetup } = await startPlan(2);
     const [saver, joiner] = guests;

@@ -1,19 +1,19 @@
 import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { Kysely, type SqliteDatabase, SqliteDialect, type SqliteStatement } from 'kysely';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
 import { SetupError } from '../setup-error';
 import type { Event, EventListener } from './events';
 import { refuseNewerFormat } from './migrate';
 import { MAX_PAGES } from './sqlite-gaps';
 import { Scrubber } from './sqlite-scrubber';
+import { SqliteSession } from './sqlite-session';
 import type { Storage } from './storage';
-import type { Tables } from './tables';
 
 /** Waiting for another process's lock blocks this one's thread, so the wait is short. */
 const BUSY_TIMEOUT = 100;
-const MAX_STATEMENTS = 500;
+/** A checkpoint holds up writes for a few milliseconds, however long the log, so they are made rare. */
+const PAGES_PER_CHECKPOINT = 8000;
 const OUTAGE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|NOMEM|PROTOCOL)/;
 
 export function databaseFile(dataDir: string): string {
@@ -22,20 +22,17 @@ export function databaseFile(dataDir: string): string {
 
 export function openSqlite(file: string): Storage {
   const connection = connect(file);
-  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database: adapt(connection) }) });
+  const session = new SqliteSession(connection);
+  const { db } = session;
   const scrubber = new Scrubber(connection, db);
   let listener: EventListener | undefined;
-  // A transaction holds the only write lock there is.
-  const alreadyLocked = async (): Promise<void> => {};
 
   return {
     dialect: 'sqlite',
     db,
     async transaction(work) {
       const events: Event[] = [];
-      const result = await db
-        .transaction()
-        .execute((trx) => work({ db: trx, events, lock: alreadyLocked, lockName: alreadyLocked }));
+      const result = await session.transaction(events, work);
       listener?.(events);
       return result;
     },
@@ -50,7 +47,7 @@ export function openSqlite(file: string): Storage {
     isOutage,
     explain: (error) => (isOutage(error) ? explain(error as Error, file) : error),
     async close() {
-      await db.destroy();
+      connection.close();
       scrubber.close();
     },
   };
@@ -77,6 +74,7 @@ function connect(file: string): Sqlite.Database {
     chmodSync(file, 0o600);
     connection.pragma('journal_mode = wal');
     connection.pragma('synchronous = full');
+    connection.pragma(`wal_autocheckpoint = ${PAGES_PER_CHECKPOINT}`);
     connection.pragma('secure_delete = on');
     // Wiping tells pages apart by their first byte, which takes both of these.
     connection.pragma(`max_page_count = ${MAX_PAGES}`);
@@ -106,25 +104,4 @@ function explain(error: NodeJS.ErrnoException, file: string): Error {
   return new SetupError(
     `Cannot write to ${dirname(file)} (${error.code}). Set DATA_DIR to a writable folder with free space.`,
   );
-}
-
-/** Prepares each statement once, where Kysely would prepare it on every use. */
-function adapt(connection: Sqlite.Database): SqliteDatabase {
-  const statements = new Map<string, SqliteStatement>();
-  return {
-    prepare(text) {
-      let statement = statements.get(text);
-      if (!statement) {
-        if (statements.size >= MAX_STATEMENTS) statements.clear();
-        // Takes the write lock at once, so that nothing changes between a read and its write.
-        statement = connection.prepare(text === 'begin' ? 'begin immediate' : text);
-        statements.set(text, statement);
-      }
-      return statement;
-    },
-    get inTransaction() {
-      return connection.inTransaction;
-    },
-    close: () => connection.close(),
-  };
 }

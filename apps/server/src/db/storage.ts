@@ -1,3 +1,4 @@
+import type { CompiledQuery } from 'kysely';
 import type { RateLimiterAbstract } from 'rate-limiter-flexible';
 import type { Event, EventListener } from './events';
 import type { Database } from './tables';
@@ -12,6 +13,8 @@ export interface Transaction {
   lock(table: 'meetups' | 'profiles', ids: readonly string[]): Promise<void>;
   /** Takes turns over something that may have no row yet. */
   lockName(name: string): Promise<void>;
+  /** Gives the number of rows changed. Only a database in this process can answer at once. */
+  readonly writeNow?: (query: CompiledQuery) => number;
 }
 
 /** All that differs between SQLite and PostgreSQL. Queries are written once, against `db`. */

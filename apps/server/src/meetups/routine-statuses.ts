@@ -1,7 +1,7 @@
 import type { Instant, MeetupId, ProfileId, Status } from '@meetup-eta/core';
 import { type Expression, type ExpressionBuilder, type SqlBool, sql } from 'kysely';
-import { prepared } from '../db/prepared';
-import type { Dialect } from '../db/storage';
+import { compiled, prepared } from '../db/prepared';
+import type { Transaction } from '../db/storage';
 import type { Database, Tables } from '../db/tables';
 import type { StatusWrite } from './store-statuses';
 
@@ -10,8 +10,7 @@ import type { StatusWrite } from './store-statuses';
  * participant of a running meetup, in order, and neither an arrival nor its undoing. Gives those.
  */
 export async function storeRoutineStatuses(
-  dialect: Dialect,
-  db: Database,
+  { db, writeNow }: Transaction,
   batch: StatusWrite[],
   now: Instant,
 ): Promise<Set<StatusWrite>> {
@@ -21,8 +20,13 @@ export async function storeRoutineStatuses(
     const isFirst = seats.size < seats.add(meetupId + profileId).size;
     return isFirst && status.status !== 'arrived';
   });
-  const store = dialect === 'sqlite' ? storeOneByOne : storeAtOnce;
-  return new Set(await store(db, candidates, now));
+  if (!writeNow) return new Set(await storeAtOnce(db, candidates, now));
+  // SQLite runs a statement for each faster than it would take a list apart.
+  const stored = candidates.filter(({ meetupId, profileId, status: sent }) => {
+    const update = updateOne(db, meetupId, profileId, sent.status, sent.etaAt, sent.updatedAt, now);
+    return writeNow(update) === 1;
+  });
+  return new Set(stored);
 }
 
 /** What was sent, as values or as the columns of a list. */
@@ -52,7 +56,7 @@ function isRoutine(
   ]);
 }
 
-const updateOne = prepared(
+const updateOne = compiled(
   (
     db,
     meetupId: MeetupId,
@@ -67,29 +71,6 @@ const updateOne = prepared(
       .set({ status, etaAt, updatedAt, fromDevice: 1 })
       .where((is) => isRoutine(is, { meetupId, profileId, updatedAt }, now)),
 );
-
-/** SQLite runs a statement in this process, and faster than it would take a list apart. */
-async function storeOneByOne(
-  db: Database,
-  writes: StatusWrite[],
-  now: Instant,
-): Promise<StatusWrite[]> {
-  const stored: StatusWrite[] = [];
-  for (const write of writes) {
-    const { status, etaAt, updatedAt } = write.status;
-    const result = await updateOne(
-      db,
-      write.meetupId,
-      write.profileId,
-      status,
-      etaAt,
-      updatedAt,
-      now,
-    );
-    if (result.numAffectedRows === 1n) stored.push(write);
-  }
-  return stored;
-}
 
 const updateMany = prepared((db, json: string, now: Instant) => {
   const sent = <Type>(column: string): Expression<Type> => sql.ref(`sent.${column}`);

@@ -49,12 +49,7 @@ async function storeStatuses(
     'meetups',
     batch.map(({ meetupId }) => meetupId),
   );
-  const routine = await storeRoutineStatuses(
-    context.storage.dialect,
-    tx.db,
-    batch,
-    context.clock.now(),
-  );
+  const routine = await storeRoutineStatuses(tx, batch, context.clock.now());
   for (const write of batch) {
     try {
       if (routine.has(write)) announce(tx, write);

@@ -15,16 +15,25 @@ export function sendChanges(
   if (!shared) return;
   for (const subscriber of audience) {
     if (!subscriber.seesGroup) continue;
-    const isOwn = ({ origin, row }: StatusEvent): boolean =>
-      origin === subscriber.connection.mark && row[0] === subscriber.profileId;
-    const bytes = statuses.some(isOwn)
-      ? frameOf(
-          turnover,
-          statuses.filter((each) => !isOwn(each)),
-        )
-      : shared;
+    const news = withoutOwn(statuses, subscriber);
+    const bytes = news === statuses ? shared : frameOf(turnover, news);
     if (bytes) subscriber.connection.sendWire(bytes);
   }
+}
+
+/** The same list, if none of it is the subscriber's own. */
+function withoutOwn(statuses: StatusEvent[], subscriber: Subscriber): StatusEvent[] {
+  let rest = statuses;
+  for (const event of statuses) {
+    const isOwn =
+      event.origin === subscriber.connection.mark && event.row[0] === subscriber.profileId;
+    if (isOwn) rest = without(rest, event);
+  }
+  return rest;
+}
+
+function without(statuses: StatusEvent[], unwanted: StatusEvent): StatusEvent[] {
+  return statuses.filter((each) => each !== unwanted);
 }
 
 function frameOf({ meetupId, joined, left }: Turnover, events: StatusEvent[]): Buffer | null {

@@ -31,6 +31,8 @@ function writeAllUnsent(): void {
 export class Connection extends WebSocket {
   #stream!: Duplex;
   #descriptor = -1;
+  declare private readonly _receiver: { _fragments: Buffer[] };
+  #fragments!: Buffer[];
   /** Set once the token in `hello` has been checked. */
   profileId: ProfileId | undefined;
   /** While the token is being checked. Frames that come meanwhile wait for it. */
@@ -47,6 +49,16 @@ export class Connection extends WebSocket {
   attach(stream: Duplex): void {
     this.#stream = stream;
     this.#descriptor = descriptorOf(stream);
+    this.#fragments = this._receiver._fragments;
+  }
+
+  /**
+   * ws abandons its list of fragments with the message still in it. The list has grown old waiting,
+   * so the message would stay until a full collection. Emptied and used again, it holds nothing.
+   */
+  releaseMessage(): void {
+    this.#fragments.length = 0;
+    this._receiver._fragments = this.#fragments;
   }
 
   renewMark(): void {

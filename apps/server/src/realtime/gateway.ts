@@ -44,6 +44,7 @@ export class Gateway {
     // Every socket shares these listeners, and is `this` in them.
     function onMessage(this: unknown, data: Buffer): void {
       onSignOfLife.call(this);
+      (this as Connection).releaseMessage();
       conversation.hear(this as Connection, data);
     }
     function onClose(this: unknown): void {
