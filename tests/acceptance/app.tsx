@@ -1,6 +1,7 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { App } from '../../apps/app/src/app';
+import '../support/compile-screens';
 import { startWorldApart } from '../support/start-world-apart';
 
 // Updates come from a real server in its own time, not from inside `act`.

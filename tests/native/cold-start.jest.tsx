@@ -2,6 +2,7 @@ import { HOUR, invitationLink, MINUTE } from '@meetup-eta/core';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { changeServerAddress, serverAddress } from '../../apps/app/src/platform/server-address';
 import { Root } from '../../apps/app/src/root';
+import '../support/compile-screens';
 import { gather, rowOf } from '../support/gather';
 import { minutesAway } from '../support/places';
 import { launchServerApart } from '../support/server-apart';

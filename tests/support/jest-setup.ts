@@ -4,7 +4,7 @@ import '../native/phone';
 
 Object.assign(globalThis, { WebSocket });
 
-// Screens load lazily, so with a cold cache a wait includes compiling one and its libraries.
+// React Native loads its components on first use, so with a cold cache a wait includes compiling.
 configure({ asyncUtilTimeout: 120_000 });
 
 // As in vitest.config.ts.
