@@ -1,8 +1,9 @@
 import { MINUTE } from '@meetup-eta/core';
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { databaseFile } from '../src/db/sqlite';
+import { PageGaps } from '../src/db/sqlite-gaps';
 import { ok } from './support/person';
 import { startWithConnection } from './support/sqlite';
 
@@ -57,6 +58,59 @@ test('stray copies of deleted rows are wiped for good, and every other row stand
 
   connection.exec("update rows set text = replace(text, '-', '+')");
   expect(await holdsStrays(server)).toBe(false);
+});
+
+function byAnotherProgram(connection, use) {
+  const other = new Sqlite(connection.name);
+  other.pragma('secure_delete = on');
+  use(other);
+  other.close();
+}
+
+test.each([
+  ['were written through the log', churn],
+  [
+    'went through a log that has since been begun again',
+    (connection) => {
+      churn(connection);
+      connection.pragma('wal_checkpoint(passive)');
+    },
+  ],
+  [
+    'another program moved out of the log',
+    (connection) => {
+      churn(connection);
+      byAnotherProgram(connection, (other) => other.pragma('wal_checkpoint(truncate)'));
+    },
+  ],
+  [
+    'another program wrote',
+    (connection) =>
+      byAnotherProgram(connection, (other) => {
+        churn(other);
+        other.pragma('wal_checkpoint(truncate)');
+      }),
+  ],
+])('a later sweep finds the copies on pages that %s', async (_, soil) => {
+  const { server, host, guest, meetup, connection } = await startWithConnection();
+  await server.pass(MINUTE);
+  soil(connection);
+  ok(await guest.share(meetup, 'paused'));
+  await server.pass(MINUTE);
+  expect(await holdsStrays(server)).toBe(true);
+
+  ok(await host.call('DELETE', '/me'));
+  await server.pass(MINUTE);
+  expect(await holdsStrays(server)).toBe(false);
+});
+
+test('a later sweep reads only the pages that were written', async () => {
+  const { server } = await startWithStrays();
+  const findAll = vi.spyOn(PageGaps.prototype, 'findAll');
+  onTestFinished(() => findAll.mockRestore());
+  await server.pass(MINUTE);
+  expect(await holdsStrays(server)).toBe(false);
+  expect(findAll).not.toHaveBeenCalled();
 });
 
 test("a meetup's end, which deletes its statuses, is followed by a sweep", async () => {

@@ -1,5 +1,7 @@
 import { closeSync, fdatasync, openSync, read, readSync, writeSync } from 'node:fs';
+import { setImmediate } from 'node:timers/promises';
 import { promisify } from 'node:util';
+import { chunksOf } from './chunks';
 
 // The layout is that of https://sqlite.org/fileformat2.html, "B-tree Pages".
 const HEADER_BYTES_BY_TYPE = new Map([
@@ -17,6 +19,11 @@ export const MAX_PAGES = 2 ** 25 - 1;
 
 const PAGES_PER_READ = 256;
 
+interface Gap {
+  start: number;
+  length: number;
+}
+
 /**
  * Between a b-tree page's cell pointers and its cells lies a gap that SQLite never reads. When it
  * moves rows to another page it can leave copies there, which `secure_delete` knows nothing of.
@@ -24,6 +31,7 @@ const PAGES_PER_READ = 256;
 export class PageGaps {
   readonly #descriptor: number;
   readonly #zeros: Buffer;
+  readonly #page: Buffer;
 
   constructor(
     file: string,
@@ -31,10 +39,11 @@ export class PageGaps {
   ) {
     this.#descriptor = openSync(file, 'r+');
     this.#zeros = Buffer.alloc(pageSize);
+    this.#page = Buffer.alloc(pageSize);
   }
 
   /** For each stretch of the file, the positions of pages with something in their gap. */
-  async *findSoiled(): AsyncGenerator<number[]> {
+  async *findAll(): AsyncGenerator<number[]> {
     const buffer = Buffer.alloc(PAGES_PER_READ * this.pageSize);
     for (let start = 0; ; start += buffer.length) {
       const { bytesRead } = await promisify(read)(this.#descriptor, { buffer, position: start });
@@ -47,12 +56,18 @@ export class PageGaps {
     }
   }
 
+  /** The same for a few pages, which were written lately and so are read at once. */
+  async *findAmong(positions: readonly number[]): AsyncGenerator<number[]> {
+    for (const chunk of chunksOf(positions, PAGES_PER_READ)) {
+      yield chunk.filter((position) => this.#soiledGapAt(position));
+      await setImmediate();
+    }
+  }
+
   /** Nothing else may write to the file meanwhile. No byte in use is written, so a crash is safe. */
   wipe(positions: readonly number[]): void {
-    const page = Buffer.alloc(this.pageSize);
     for (const position of positions) {
-      if (readSync(this.#descriptor, page, { position }) < this.pageSize) continue;
-      const gap = this.#soiledGap(page);
+      const gap = this.#soiledGapAt(position);
       if (gap) writeSync(this.#descriptor, this.#zeros, 0, gap.length, position + gap.start);
     }
   }
@@ -66,7 +81,12 @@ export class PageGaps {
     closeSync(this.#descriptor);
   }
 
-  #soiledGap(page: Buffer): { start: number; length: number } | undefined {
+  #soiledGapAt(position: number): Gap | undefined {
+    const isWhole = readSync(this.#descriptor, this.#page, { position }) === this.pageSize;
+    return isWhole ? this.#soiledGap(this.#page) : undefined;
+  }
+
+  #soiledGap(page: Buffer): Gap | undefined {
     const headerBytes = HEADER_BYTES_BY_TYPE.get(page.readUInt8(0));
     if (!headerBytes) return undefined;
     const start = headerBytes + 2 * page.readUInt16BE(3);

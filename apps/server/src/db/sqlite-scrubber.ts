@@ -1,6 +1,6 @@
-import { statSync } from 'node:fs';
 import type Sqlite from 'better-sqlite3';
 import { PageGaps } from './sqlite-gaps';
+import { WriteAheadLog } from './sqlite-log';
 import type { Database } from './tables';
 
 /** Wiping holds up writes, so it goes a few pages at a time. */
@@ -15,32 +15,42 @@ export class Scrubber {
   /** The last run may have stopped before its sweep. */
   #mayHoldCopies = true;
   #gaps: PageGaps | undefined;
+  readonly #log: WriteAheadLog;
 
   constructor(
     private readonly connection: Sqlite.Database,
     private readonly db: Database,
-  ) {}
+  ) {
+    this.#log = new WriteAheadLog(connection);
+  }
 
   noteErasure(): void {
     this.#mayHoldCopies = true;
   }
 
   async scrub(): Promise<void> {
-    await this.#betweenTransactions(() => this.#emptyLog());
+    await this.#betweenTransactions(() => this.#log.empty());
   }
 
-  /** A sweep that is cut short, as by a backup that is reading the log, is made again in full. */
+  /**
+   * Only a page that was written since the last sweep can hold a copy. A sweep that is cut short,
+   * as by a backup that is reading the log, is made again through the whole file.
+   */
   async sweep(stopping: AbortSignal): Promise<void> {
-    const isDue = await this.#betweenTransactions(() => {
-      if (!this.#emptyLog() || !this.#mayHoldCopies) return false;
+    const due = await this.#betweenTransactions(() => {
+      if (!this.#log.empty() || !this.#mayHoldCopies) return null;
       this.#mayHoldCopies = false;
-      return true;
+      return { pages: this.#log.takeWritten() };
     });
-    let isDone = !isDue;
+    if (!due) return;
+    let isDone = false;
     try {
-      isDone ||= await this.#wipeAllGaps(stopping);
+      isDone = await this.#wipeGaps(due.pages, stopping);
     } finally {
-      if (!isDone) this.noteErasure();
+      if (!isDone) {
+        this.noteErasure();
+        this.#log.forgetWritten();
+      }
     }
   }
 
@@ -48,11 +58,11 @@ export class Scrubber {
     this.#gaps?.close();
   }
 
-  async #wipeAllGaps(stopping: AbortSignal): Promise<boolean> {
+  async #wipeGaps(pages: number[] | undefined, stopping: AbortSignal): Promise<boolean> {
     const pageSize = Number(this.connection.pragma('page_size', { simple: true }));
     this.#gaps ??= new PageGaps(this.connection.name, pageSize);
     const soiled: number[] = [];
-    for await (const found of this.#gaps.findSoiled()) {
+    for await (const found of pages ? this.#gaps.findAmong(pages) : this.#gaps.findAll()) {
       if (stopping.aborted) return false;
       const isBatch = soiled.push(...found) >= PAGES_PER_WIPE;
       if (isBatch && !(await this.#wipe(this.#gaps, soiled.splice(0)))) return false;
@@ -64,23 +74,18 @@ export class Scrubber {
     const { connection } = this;
     const wipeIfLogIsEmpty = connection.transaction(() => {
       // With the write lock held and nothing in the log, no process can be writing to the file.
-      if (statSync(`${connection.name}-wal`).size > 0) return false;
+      if (this.#log.size > 0) return false;
       gaps.wipe(positions);
       return true;
     });
     const wasWiped = await this.#betweenTransactions(() => {
-      if (!this.#emptyLog() || !wipeIfLogIsEmpty.immediate()) return false;
+      if (!this.#log.empty() || !wipeIfLogIsEmpty.immediate()) return false;
       // SQLite would write the copies back from its cache.
       connection.pragma('shrink_memory');
       return true;
     });
     await gaps.flush();
     return wasWiped;
-  }
-
-  #emptyLog(): boolean {
-    const isBusy = this.connection.pragma('wal_checkpoint(truncate)', { simple: true });
-    return !isBusy;
   }
 
   #betweenTransactions<T>(work: () => T): Promise<T> {

@@ -31,7 +31,7 @@ export interface Storage {
   noteErasure(): void;
   /** Wipes what is left of deleted rows, but for a rare stray copy. */
   scrub(): Promise<void>;
-  /** Scrubs, and after an erasure goes through the whole file for stray copies. */
+  /** Scrubs, and after an erasure wipes the stray copies too. */
   sweep(stopping: AbortSignal): Promise<void>;
   /** Whether an error means that the database is away, full or busy, and may come back. */
   isOutage(error: unknown): boolean;
