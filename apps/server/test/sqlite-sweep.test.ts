@@ -70,10 +70,11 @@ function byAnotherProgram(connection, use) {
 test.each([
   ['were written through the log', churn],
   [
-    'went through a log that has since been begun again',
+    'went through a log that has since been written over',
     (connection) => {
       churn(connection);
-      connection.pragma('wal_checkpoint(passive)');
+      const [{ log: pages }] = connection.pragma('wal_checkpoint(passive)');
+      connection.exec(`create table ballast as select zeroblob(${pages} * 4096)`);
     },
   ],
   [
