@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
+import { constants } from 'node:zlib';
 import react from '@vitejs/plugin-react';
 import subsetFont from 'subset-font';
 import { defineConfig, type Plugin } from 'vite';
-import { compression } from 'vite-plugin-compression2';
+import { compression, defineAlgorithm } from 'vite-plugin-compression2';
 import { VitePWA } from 'vite-plugin-pwa';
 
 const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
@@ -27,6 +28,8 @@ const installable = VitePWA({
   injectRegister: false,
   includeManifestIcons: false,
   injectManifest: {
+    // The worker is a build of its own, which `--logLevel` does not reach.
+    buildPlugins: { vite: [{ name: 'quiet', config: () => ({ logLevel: 'warn' }) }] },
     rollupFormat: 'iife',
     globPatterns: ['index.html', 'icon.svg', 'assets/*.{js,css}', 'assets/inter-latin-wght-*'],
     // Large, and of no use to most guests. The worker keeps them once they have been asked for.
@@ -85,6 +88,11 @@ const fontLicence: Plugin = {
   },
 };
 
+/** On the 4 MB of places, the highest quality takes over twice as long to save 3 %. */
+const quickerBrotli = defineAlgorithm('brotliCompress', {
+  params: { [constants.BROTLI_PARAM_QUALITY]: 10 },
+});
+
 export default defineConfig(({ mode }) => ({
   root: here('.'),
   plugins: [
@@ -93,8 +101,9 @@ export default defineConfig(({ mode }) => ({
     narrowFont,
     fontLicence,
     installable,
-    // The server fills in the page's origin, so it compresses that one file itself.
-    compression({ algorithms: ['gzip', 'brotliCompress'], include: /\.(js|mjs|css|json|svg)$/ }),
+    // Not the page: the server fills in its origin.
+    compression({ algorithms: ['gzip', 'brotliCompress'], include: /\.(js|mjs|css|svg)$/ }),
+    compression({ algorithms: ['gzip', quickerBrotli], include: /\.json$/ }),
   ],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: {
@@ -114,7 +123,11 @@ export default defineConfig(({ mode }) => ({
     modulePreload: { polyfill: false },
     // The map's renderer is one large module, loaded on demand.
     chunkSizeWarningLimit: 1500,
-    // burnt ships JSX in .js files.
-    rolldownOptions: { moduleTypes: { '.js': 'jsx' } },
+    rolldownOptions: {
+      // burnt ships JSX in .js files.
+      moduleTypes: { '.js': 'jsx' },
+      // It would warn on every build that compressing takes time.
+      checks: { bundlerTimings: false },
+    },
   },
 }));
