@@ -2,7 +2,7 @@ import { existsSync, mkdirSync, realpathSync, statSync } from 'node:fs';
 import { sep } from 'node:path';
 import type { Settings } from '../settings';
 import { SetupError } from '../setup-error';
-import { copyRows } from './copy';
+import { copyToPostgres, copyToSqlite } from './copy';
 import { migrated, openStorage, using } from './open';
 import { databaseFile, openSqlite } from './sqlite';
 import {
@@ -47,7 +47,7 @@ function copyFromPostgres(settings: Settings, file: string): Promise<void> {
       source.db
         .transaction()
         .setIsolationLevel('repeatable read')
-        .execute((moment) => target.transaction((tx) => copyRows(moment, tx.db))),
+        .execute((moment) => target.transaction((tx) => copyToSqlite(moment, tx.db))),
     ),
   );
 }
@@ -68,7 +68,7 @@ export async function restore(settings: Settings, backup: string): Promise<strin
   return withDraft(file, async (draft) => {
     snapshot(backup, draft);
     await using(migrated(openSqlite(draft)), async (source) => {
-      if (settings.DATABASE_URL) await copyToPostgres(source, settings);
+      if (settings.DATABASE_URL) await fillPostgres(source, settings);
     });
     if (settings.DATABASE_URL) return null;
 
@@ -89,7 +89,7 @@ export async function moveToPostgres(settings: Settings): Promise<void> {
   await restore(settings, file);
 }
 
-function copyToPostgres(source: Storage, settings: Settings): Promise<void> {
+function fillPostgres(source: Storage, settings: Settings): Promise<void> {
   return using(openStorage(settings), (target) =>
     target.transaction(async ({ db }) => {
       if (await db.selectFrom('profiles').select('id').limit(1).executeTakeFirst()) {
@@ -97,7 +97,7 @@ function copyToPostgres(source: Storage, settings: Settings): Promise<void> {
       }
       await db.deleteFrom('keys').execute();
       await db.deleteFrom('codes').execute();
-      await copyRows(source.db, db);
+      await copyToPostgres(source.db, db);
     }),
   );
 }
