@@ -29,6 +29,18 @@ describe('a start that cannot succeed says in one line what to do', () => {
     );
   });
 
+  test('with SQLite data that another server uses, until that one is killed', async () => {
+    const env = { PORT: '0', DATA_DIR: temporaryFolder() };
+    const first = await serve(env);
+    expect((await run(env, 'backup', join(temporaryFolder(), 'backup.db'))).code).toBe(0);
+    expect((await run(env, 'region', 'list')).code).toBe(0);
+    expectOneLine(await run(env, 'serve'), /Another server is using.*DATA_DIR/);
+    ok(await first.call('GET', '/ready'));
+
+    await first.stop('SIGKILL');
+    ok(await (await serve(env)).call('GET', '/ready'));
+  });
+
   test('with a data folder that cannot be written, or a damaged database', async () => {
     const DATA_DIR = temporaryFolder();
     writeFileSync(databaseFile(DATA_DIR), 'Not a database. '.repeat(100));

@@ -2,6 +2,7 @@ import { chmodSync, closeSync, existsSync, mkdirSync, openSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { RateLimiterMemory } from 'rate-limiter-flexible';
+import { type FileLock, takeLock } from '../file-lock';
 import { SetupError } from '../setup-error';
 import type { Event, EventListener } from './events';
 import { refuseNewerFormat } from './migrate';
@@ -18,6 +19,20 @@ const OUTAGE = /^SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|NOMEM|PROTOCOL
 
 export function databaseFile(dataDir: string): string {
   return join(dataDir, 'meetup-eta.db');
+}
+
+/** On SQLite events stay in one process, so the members on two servers would not hear each other. */
+export function lockForServing(dataDir: string): FileLock {
+  const file = join(dataDir, 'server.lock');
+  try {
+    createPrivately(file);
+    return takeLock(
+      file,
+      `Another server is using ${dataDir}. Stop it, or give this one another DATA_DIR.`,
+    );
+  } catch (error) {
+    throw explain(error as NodeJS.ErrnoException, file);
+  }
 }
 
 export function openSqlite(file: string): Storage {
@@ -67,8 +82,7 @@ function connect(file: string): Sqlite.Database {
   let connection: Sqlite.Database | undefined;
   try {
     // SQLite gives its log files the mode of the database file.
-    mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
-    if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
+    createPrivately(file);
     connection = new Sqlite(file);
     refuseNewerFormat(formatOf(connection));
     chmodSync(file, 0o600);
@@ -89,6 +103,11 @@ function connect(file: string): Sqlite.Database {
     connection?.close();
     throw explain(error as NodeJS.ErrnoException, file);
   }
+}
+
+function createPrivately(file: string): void {
+  mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
+  if (!existsSync(file)) closeSync(openSync(file, 'a', 0o600));
 }
 
 function explain(error: NodeJS.ErrnoException, file: string): Error {

@@ -1,7 +1,6 @@
 import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
-import Database from 'better-sqlite3';
-import { SetupError } from '../../setup-error';
+import { takeLock } from '../../file-lock';
 import { Catalogue, type StoredRegion } from '../catalogue';
 import type { ChangeOptions } from './change-options';
 import { buildNetworks } from './networks';
@@ -18,7 +17,10 @@ export async function changeRegions(
 ): Promise<StoredRegion[]> {
   const catalogue = new Catalogue(resolve(options.dataDir));
   await mkdir(catalogue.dir, { recursive: true });
-  const lock = takeLock(join(catalogue.dir, LOCK_FILE));
+  const lock = takeLock(
+    join(catalogue.dir, LOCK_FILE),
+    'Another command is changing the regions. Try again when it has ended.',
+  );
   try {
     // An import that was killed outright could not tidy up.
     await sweep(catalogue);
@@ -29,18 +31,6 @@ export async function changeRegions(
     return regions;
   } finally {
     await sweep(catalogue).finally(() => lock.close());
-  }
-}
-
-/** Node has no file locks. SQLite's are the system's, so they end with the process however it ends. */
-function takeLock(file: string): Database.Database {
-  const lock = new Database(file, { timeout: 0 });
-  try {
-    return lock.exec('PRAGMA journal_mode = MEMORY; BEGIN EXCLUSIVE');
-  } catch (error) {
-    lock.close();
-    if ((error as { code?: string }).code !== 'SQLITE_BUSY') throw error;
-    throw new SetupError('Another command is changing the regions. Try again when it has ended.');
   }
 }
 
