@@ -3,7 +3,7 @@ WORKDIR /source
 COPY . .
 # Packing builds. The image then holds what `npm install` of that file gives anyone.
 RUN npm ci --ignore-scripts && npm pack
-RUN npm install --global --prefix /opt/meetup-eta ./group-meetup-eta-*.tgz
+RUN npm install --global --allow-scripts=better-sqlite3 --prefix /opt/meetup-eta ./group-meetup-eta-*.tgz
 
 FROM node:24-bookworm-slim
 # Valhalla brings its other libraries with it.

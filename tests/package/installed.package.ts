@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { beforeAll, expect, test } from 'vitest';
-import { commandAt } from '../../apps/server/test/support/command';
+import { commandAt, expectOneLine } from '../../apps/server/test/support/command';
 import { temporaryFolder } from '../../apps/server/test/support/installation';
 import { ok } from '../../apps/server/test/support/person';
 import { NOODLE_BAR, writeTown } from '../../demo/town';
@@ -14,13 +14,15 @@ const prefix = mkdtempSync(join(tmpdir(), 'meetup-eta-package-'));
 const installed = join(prefix, 'lib/node_modules', name);
 const { run, serve } = commandAt(() => join(prefix, 'bin/meetup-eta'));
 
+const packed = join(prefix, `${name}-${version}.tgz`);
+
 async function npm(...args) {
   return (await promisify(execFile)('npm', args)).stdout;
 }
 
 beforeAll(async () => {
   await npm('pack', '--pack-destination', prefix);
-  await npm('install', '--global', '--prefix', prefix, join(prefix, `${name}-${version}.tgz`));
+  await npm('install', '--global', '--allow-scripts=better-sqlite3', '--prefix', prefix, packed);
   return () => rmSync(prefix, { recursive: true });
 });
 
@@ -37,6 +39,16 @@ test('it carries the licences of what is bundled', () => {
   expect(read('dist/server/licences.md')).toMatch(/^## express .*\(MIT\)$/m);
   expect(read('dist/web/licences.md')).toMatch(/^## react-native-web .*\(MIT\)$/m);
   expect(read('dist/web/inter-licence.txt')).toContain('SIL Open Font License');
+});
+
+test('installed without its scripts, it says what to do', async () => {
+  const bare = temporaryFolder();
+  await npm('install', '--global', '--ignore-scripts', '--omit=optional', '--prefix', bare, packed);
+  const command = commandAt(() => join(bare, 'bin/meetup-eta'));
+  const env = { PORT: '0', DATA_DIR: temporaryFolder() };
+  for (const args of [['serve'], ['restore', packed]]) {
+    expectOneLine(await command.run(env, ...args), /--allow-scripts=better-sqlite3/);
+  }
 });
 
 test('it serves the API, the socket and the web app', async () => {

@@ -28,8 +28,9 @@ export function isSoundDatabase(file: string): boolean {
       true,
       (db) => formatOf(db) > 0 && db.pragma('quick_check', { simple: true }) === 'ok',
     );
-  } catch {
-    return false;
+  } catch (error) {
+    if (error instanceof Sqlite.SqliteError) return false;
+    throw error;
   }
 }
 
