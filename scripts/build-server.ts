@@ -1,4 +1,4 @@
-import { readdirSync, writeFileSync } from 'node:fs';
+import { readdirSync, rmSync, writeFileSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
@@ -8,7 +8,7 @@ const ROOT = fileURLToPath(new URL('..', import.meta.url));
 const SOURCE = join(ROOT, 'apps/server/src');
 
 /** Bundles the command as main.js, and each `*.child.ts` beside it. Native modules and fonts stay out. */
-export async function buildServer(outDir: string = join(ROOT, 'dist/server')): Promise<void> {
+export async function buildServer(outDir: string): Promise<void> {
   const children = readdirSync(SOURCE, { recursive: true, encoding: 'utf8' }).filter((file) =>
     file.endsWith('.child.ts'),
   );
@@ -19,6 +19,7 @@ export async function buildServer(outDir: string = join(ROOT, 'dist/server')): P
     })),
     outdir: outDir,
     bundle: true,
+    splitting: true,
     platform: 'node',
     target: 'node20',
     format: 'esm',
@@ -33,4 +34,9 @@ export async function buildServer(outDir: string = join(ROOT, 'dist/server')): P
   writeFileSync(join(outDir, 'licences.md'), noticesFor(Object.keys(metafile.inputs)));
 }
 
-if (process.argv[1] === fileURLToPath(import.meta.url)) await buildServer();
+if (process.argv[1] === fileURLToPath(import.meta.url)) {
+  const outDir = join(ROOT, 'dist/server');
+  // Chunks are named by their content, so old ones would pile up.
+  rmSync(outDir, { recursive: true, force: true });
+  await buildServer(outDir);
+}

@@ -21,6 +21,7 @@ const program = new Command('meetup-eta')
   .showHelpAfterError('Add --help to see the usage.')
   .addHelpText('afterAll', SHARED_SETTINGS);
 
+// Each command loads its code when it runs, so that none waits for another's.
 addServeCommand(program);
 addRegionCommands(program);
 addPlacesCommand(program);

@@ -1,6 +1,5 @@
 import type { Command } from 'commander';
 
-/** Each command loads its code when it runs, so that `serve` does not carry the importer. */
 const actions = (): Promise<typeof import('./region-actions')> => import('./region-actions');
 
 export function addRegionCommands(program: Command): void {
