@@ -30,6 +30,61 @@ describe('a meetup that is put off', () => {
     await world.advance(DAY);
     expect(sam.client.leaveBy.of(id).travelMinutes).toBe(50);
   });
+
+  it("says again that everyone's here", async () => {
+    const { world, mara, sam, id } = await twoFriends(atSeven('18:10'));
+    const cheers = () => sam.device.notifier.shown.filter(({ body }) => /Everyone/.test(body));
+    async function arriveTogether() {
+      for (const { client } of [mara, sam]) client.sharing.arrive(id);
+      await world.settle();
+    }
+    await arriveTogether();
+    await mara.client.meetups.edit(id, { startsAt: SEVEN + 5 * MINUTE });
+    await world.settle();
+    expect(cheers()).toHaveLength(1);
+
+    await mara.client.meetups.edit(id, { startsAt: SEVEN + DAY });
+    await world.advance(DAY);
+    for (const { client } of [mara, sam]) await client.meetups.joinLive(id);
+    await arriveTogether();
+    expect(cheers()).toHaveLength(2);
+  });
+});
+
+describe('typed travel minutes', () => {
+  async function typedFor(now) {
+    const scene = await twoFriends(atSeven(now));
+    const { world, mara, sam, id } = scene;
+    sam.client.sharing.giveTravelMinutes(id, 90);
+    async function moveTo({ lat, lon }) {
+      await mara.client.meetups.edit(id, { destLat: lat, destLon: lon });
+      await world.settle();
+    }
+    return { ...scene, moveTo, minutes: () => sam.client.leaveBy.of(id).travelMinutes };
+  }
+
+  it('outlast a nudge of the pin, but not a move', async () => {
+    const { moveTo, minutes } = await typedFor('12:00');
+    await moveTo(away(30));
+    expect(minutes()).toBe(90);
+    await moveTo(minutesAway(12));
+    expect(minutes()).toBe(10);
+  });
+
+  it('hold for the new place before it is accepted', async () => {
+    const { sam, id, moveTo, minutes } = await typedFor('12:00');
+    await moveTo(minutesAway(12));
+    sam.client.sharing.giveTravelMinutes(id, 40);
+    await sam.relaunch();
+    expect(minutes()).toBe(40);
+  });
+
+  it('are not shared as the time to the new place', async () => {
+    const { sam, id, moveTo, minutesToGo } = await typedFor('18:50');
+    await moveTo(minutesAway(7));
+    sam.client.sharing.acceptDestination(id);
+    expect(await minutesToGo()).toBe(15);
+  });
 });
 
 describe('a reminder that has come', () => {

@@ -94,6 +94,21 @@ it('replaces a weekly plan when it is exported again in a later week', async () 
   expect(later[0].startDate.toJSDate()).toEqual(new Date('2027-03-30T18:00Z'));
 });
 
+it('stays one event when the code is replaced, in that week and the next', async () => {
+  const { world, client, events } = await exported({ ...TUESDAYS, timeZone: 'Europe/London' });
+  const coming = () =>
+    client.meetups.all().find(({ meetup }) => meetup.state === 'scheduled').meetup;
+  const exportAgain = async () => eventsIn((await calendarFileOf(client, coming())).text)[0];
+  await client.meetups.replaceCode(coming().id);
+  await world.settle();
+  const { uid, description } = await exportAgain();
+  expect(uid).toBe(events[0].uid);
+  expect(description).toContain(`/join/${coming().code}`);
+
+  await world.advanceTo('2027-03-24T12:00Z');
+  expect((await exportAgain()).uid).toBe(uid);
+});
+
 it('keeps two plans apart', async () => {
   const plan = { startsAt: '2027-01-10T19:00Z' };
   const [one, other] = [await exported(plan), await exported(plan)];

@@ -88,7 +88,8 @@ export class Reminders {
     const at = this.parts.clock.now();
     if (participants.length < 2 || !groupTimeOf(participants, at).everyoneHere) return [];
     const { everyoneHere: body } = words.alerts;
-    const id = `everyone_here ${meetup.id}`;
+    // A meetup that is put off goes live anew, and its people gather anew.
+    const id = `everyone_here ${meetup.id} ${goesLiveAt(meetup)}`;
     return [{ id, meetupId: meetup.id, title: nameOf(meetup), body, at: 0, offersLeaving: false }];
   }
 

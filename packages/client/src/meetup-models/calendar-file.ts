@@ -48,8 +48,7 @@ export async function calendarFileOf(client: Client, meetup: Meetup): Promise<Ca
   const event = [
     'vevent',
     [
-      // Each week of a series has its own id but the same code, so a later export replaces this one.
-      ['uid', {}, 'text', `${meetup.code}@${APP_SCHEME}`],
+      ['uid', {}, 'text', keepUid(client, meetup)],
       ['dtstamp', {}, 'date-time', inUtc(now)],
       // A later export must outrank an earlier one, or calendars keep the old time.
       ['sequence', {}, 'integer', Math.floor(now / MINUTE)],
@@ -78,6 +77,13 @@ export async function calendarFileOf(client: Client, meetup: Meetup): Promise<Ca
     zone ? [ical.parse(zone.text), event] : [event],
   ]);
   return { name: words.meetup.calendarFileName, mimeType: 'text/calendar', text };
+}
+
+/** A later export replaces this one by its uid. The id changes weekly, and the code can be replaced. */
+function keepUid({ trips }: Client, { id, code }: Meetup): string {
+  const calendarUid = trips.get(id).calendarUid ?? `${code}@${APP_SCHEME}`;
+  trips.update(id, { calendarUid });
+  return calendarUid;
 }
 
 /** A zone's VTIMEZONE, under the name that it goes by there. Null for a zone that has none. */

@@ -67,7 +67,9 @@ export class Sharing {
 
   /** How long the trip takes, for transit or without location. Null returns to estimating. */
   giveTravelMinutes(id: MeetupId, minutes: number | null): void {
-    this.#choose(id, { givenTravelMinutes: minutes });
+    const meetup = this.parts.cache.get(id)?.meetup;
+    if (meetup)
+      this.#choose(id, { givenTravelMinutes: minutes, givenTravelTo: destinationOf(meetup) });
   }
 
   /** "I'll be there at…". It holds until `returnToAutomatic`. */

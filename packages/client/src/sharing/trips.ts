@@ -43,12 +43,21 @@ export class Trips {
     return meetup.arrivalRadius > accepted.radius ? 'widened' : null;
   }
 
-  /** Stores what a weekly meetup inherits, since last week's may be dismissed at any time. */
   reconcile(): void {
     const { cache, tables } = this.parts;
     for (const { meetup } of cache.current()) {
+      // Stored now, since last week's may be dismissed at any time.
       const inherited = !tables.trips.get(meetup.id) && this.#fromLastWeek(meetup.id);
       if (inherited) tables.trips.set(meetup.id, inherited);
+      this.#dropMinutesToElsewhere(meetup);
+    }
+  }
+
+  #dropMinutesToElsewhere(meetup: Meetup): void {
+    const { givenTravelMinutes, givenTravelTo } = this.get(meetup.id);
+    if (givenTravelMinutes === null || !givenTravelTo) return;
+    if (!isSamePlace(givenTravelTo, destinationOf(meetup))) {
+      this.update(meetup.id, { givenTravelMinutes: null });
     }
   }
 
@@ -62,7 +71,15 @@ export class Trips {
         .reverse()
         .find(([other]) => meetups.get(other)?.meetup.code === code) ?? [];
     if (!earlier) return undefined;
-    const { mode, reminderOn, accepted, givenTravelMinutes } = earlier;
-    return { ...NEW_TRIP, mode, reminderOn, accepted, givenTravelMinutes };
+    const { mode, reminderOn, accepted, givenTravelMinutes, givenTravelTo, calendarUid } = earlier;
+    return {
+      ...NEW_TRIP,
+      mode,
+      reminderOn,
+      accepted,
+      givenTravelMinutes,
+      givenTravelTo,
+      calendarUid,
+    };
   }
 }

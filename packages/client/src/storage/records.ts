@@ -1,8 +1,8 @@
 import { endpoints, schema } from '@meetup-eta/core';
 import * as z from 'zod';
 
-// What the device stores. Every later release must open it: a new field needs a migration in
-// storage.ts, and a higher STORE_FORMAT.
+// What the device stores. Every later release must open it: a new field is optional, or needs a
+// migration in storage.ts and a higher STORE_FORMAT.
 export const STORE_FORMAT = 1;
 
 export const TRAVEL_MODES = ['drive', 'cycle', 'walk', 'transit'] as const;
@@ -30,12 +30,16 @@ export const tripRecord = z.object({
   /** The five-minute band last shared while waiting. */
   waitingMinutes: minutes.nullable(),
   givenTravelMinutes: minutes.nullable(),
+  /** The destination that those minutes were typed for. */
+  givenTravelTo: destination.optional(),
   givenEtaAt: schema.instant.nullable(),
   setOffAt: schema.instant.nullable(),
   /** The destination as it was on arrival. */
   arrivedAt: destination.nullable(),
   /** After "Not here yet", until the device has been outside the radius. */
   holdsArrival: z.boolean(),
+  /** What the owner's calendar knows the event by, once it has been added there. */
+  calendarUid: z.string().optional(),
 });
 export type TripRecord = z.output<typeof tripRecord>;
 
