@@ -74,6 +74,17 @@ it('a browser at rest keeps its time for hours', async () => {
   await expect.poll(guests).toMatchObject([{ status: 'on_the_way', etaAt: expect.any(Number) }]);
 });
 
+it('notices location being allowed in the site settings, with the page in front', async () => {
+  const world = await startBrowserWorld();
+  const { code, guests } = await invite(world);
+  const page = await world.openBrowser();
+  await acceptInvitation(page, code, 'Sam');
+  await seeText(page, 'Location is off');
+  await moveTo(page, away(3000));
+  await page.context().grantPermissions(['geolocation']);
+  await expect.poll(guests).toMatchObject([{ etaAt: expect.any(Number) }]);
+});
+
 it('says that a locked screen stops sharing, keeps it on if asked, and catches up', async () => {
   const { page, guests } = await joinFrom(away(3000));
   const wakeLocks = () => page.evaluate(() => window.phone.wakeLocks.size);

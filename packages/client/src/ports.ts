@@ -33,7 +33,7 @@ export interface Device {
   isOnline(): boolean;
   isInForeground(): boolean;
   formats(): Formats;
-  /** Fires when any of the three may have changed, and when the device moves to another network. */
+  /** Fires when any of the three or a permission may have changed, and on a move to another network. */
   onChange(listener: () => void): Cancel;
 }
 

@@ -19,6 +19,13 @@ export const device: Device = {
     for (const event of ['online', 'offline', 'visibilitychange', 'languagechange']) {
       addEventListener(event, changed, { signal: listening.signal });
     }
+    for (const name of ['geolocation', 'notifications'] as const) {
+      // A site's settings change with the page still in front. Not every browser knows both names.
+      navigator.permissions?.query({ name }).then(
+        (status) => status.addEventListener('change', changed, { signal: listening.signal }),
+        () => {},
+      );
+    }
     const zoneCheck = setInterval(() => {
       if (!document.hidden && readFormats().timeZone !== formats.timeZone) changed();
     }, ZONE_CHECK_EVERY);
