@@ -99,6 +99,20 @@ it('a dead link says why, and an unreachable one comes back with the signal', as
   expect(await seeHeading(page, 'No meetup with this code')).toBe(true);
 });
 
+it('a locked meetup says so before a name is typed, and lets a guest in once opened', async () => {
+  const world = await startBrowserWorld();
+  const { mara, id, code, guests } = await invite(world);
+  await mara.client.meetups.edit(id, { locked: true });
+  const page = await world.openBrowser();
+  await page.goto(`/join/${code}`);
+  await seeText(page, 'closed to new people');
+
+  await mara.client.meetups.edit(id, { locked: false });
+  await page.getByLabel('Your name').fill('Sam');
+  await tap(page, 'Join now');
+  await expect.poll(guests).toMatchObject([{ displayName: 'Sam' }]);
+});
+
 it('the QR code holds the link, and Share warns that friends cannot open a local one', async () => {
   const world = await startBrowserWorld();
   const page = await world.openBrowser({ colorScheme: 'dark' });

@@ -125,7 +125,7 @@ it('an airport pickup across time zones', async () => {
   const place = { search: 'JFK', result: /^John F\.? Kennedy/ };
   const code = await createMeetup(mara, { place, date: '2027-01-08', time: '16:00' });
   await acceptInvitation(sam, code, 'Sam', 'Save plan');
-  await seeText(sam, '8 January 21:00 your time');
+  await seeText(sam, /^21:00 your time/);
   await seeText(sam, 'Too far to estimate');
 
   await tap(mara, 'Start now');
@@ -160,6 +160,8 @@ it('a weekly five-a-side', async () => {
     time: '19:00',
     weekly: true,
   });
+  await sam.goto(`/join/${code}`);
+  await seeText(sam, 'Repeats weekly');
   await acceptInvitation(sam, code, 'Sam', 'Save plan');
   const jo = await addGuest(world, code, 'Jo', { intent: 'save' });
   await seeHeading(sam, 'Leave by 18:45');

@@ -1,4 +1,5 @@
 import { DAY, HOUR, MINUTE } from '@meetup-eta/core';
+import { words } from '@meetup-eta/wording';
 import { describe, expect, it } from 'vitest';
 import { gather } from '../../../tests/support/gather';
 import { away, minutesAway } from '../../../tests/support/places';
@@ -198,4 +199,8 @@ it('shows a New York plan in both zones to someone in London', async () => {
     whenForMe: '20 March 02:30 your time',
   });
   expect(planModel(meetup, { locale: 'en-GB', timeZone: 'America/Toronto' }).whenForMe).toBeNull();
+
+  const inChicago = planModel(meetup, { locale: 'en-GB', timeZone: 'America/Chicago' });
+  expect(inChicago.whenForMe).toBe('21:30 your time');
+  expect(words.entry.share.message(inChicago, '', '')).toContain('19 March, 22:30 local time');
 });

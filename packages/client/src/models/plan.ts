@@ -37,9 +37,11 @@ export function startInWords(
   const inWords = (zone: Formats): string =>
     words.time.dayAndTime(format('day', startsAt, zone), format('time', startsAt, zone));
   // An old phone may not know a zone's newer name.
-  const when = inWords(isTimeZone(timeZone) ? { ...formats, timeZone } : formats);
+  const there = isTimeZone(timeZone) ? { ...formats, timeZone } : formats;
+  const when = inWords(there);
+  const myDate = format('date', startsAt, formats);
   const mine = words.time.yours(
-    format('date', startsAt, formats),
+    myDate === format('date', startsAt, there) ? null : myDate,
     format('time', startsAt, formats),
   );
   return { when, whenForMe: when === inWords(formats) ? null : mine };

@@ -3,6 +3,7 @@ interface Invitation {
   place: string;
   hasTitle: boolean;
   when: string | null;
+  whenForMe: string | null;
 }
 
 /** Onboarding, Home, Join and Share. */
@@ -103,10 +104,10 @@ export const entry = {
         message: 'For friends elsewhere, give the server a public HTTPS address.',
       },
     },
-    message: ({ name, place, hasTitle, when }: Invitation, link: string, code: string) =>
+    message: ({ name, place, hasTitle, when, whenForMe }: Invitation, link: string, code: string) =>
       [
         hasTitle ? `${name} at ${place}` : `Let's meet at ${place}`,
-        when ?? 'Happening now',
+        whenForMe ? `${when} local time` : (when ?? 'Happening now'),
         '',
         'See when everyone arrives, without sharing where you are:',
         link,

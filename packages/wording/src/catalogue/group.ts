@@ -20,7 +20,7 @@ export const time = {
   lastUpdate: (minutes: number) => `last update ${minutes} min ago`,
   asOf: (time: string) => `as of ${time}`,
   dayAndTime: (day: string, time: string) => `${day}, ${time}`,
-  yours: (date: string, time: string) => `${date} ${time} your time`,
+  yours: (date: string | null, time: string) => `${date ? `${date} ` : ''}${time} your time`,
 } as const;
 
 export const group = {

@@ -6,10 +6,11 @@ import Lock from 'lucide-react-native/icons/lock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import Radio from 'lucide-react-native/icons/radio';
+import Repeat from 'lucide-react-native/icons/repeat';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useModel } from '../../client-context';
-import { FailureBanner } from '../../ui/banner';
+import { Banner, FailureBanner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
 import { Footnote } from '../../ui/footnote';
@@ -44,6 +45,11 @@ export function Invitation({ meetup, heading }: { meetup: Meetup; heading: 1 | 2
           subtitle={plan.whenForMe}
         />
       </View>
+      {meetup.repeatsWeekly && (
+        <View style={styles.line}>
+          <RowContent icon={Repeat} title={words.meetup.weekly} />
+        </View>
+      )}
       {place ? (
         <View style={styles.line}>
           <RowContent icon={MapPin} {...place} />
@@ -80,8 +86,13 @@ export function AcceptButton({
   accept: Action<[]>;
 }): ReactElement {
   const label = intentFor(meetup) === 'join' ? words.common.joinNow : words.common.savePlan;
+  const isMember = useModel(({ meetups }) => meetups.withCode(meetup.code) !== undefined);
   return (
     <>
+      {meetup.locked && !isMember && !accept.failure && (
+        // The button stays, since the host may open it while this is on screen.
+        <Banner tone="warning" icon={Lock} message={words.failures.locked} />
+      )}
       <FailureBanner failure={accept.failure} />
       <Button label={label} busy={accept.busy} onPress={accept.run} />
     </>
