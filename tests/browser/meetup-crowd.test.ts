@@ -99,7 +99,7 @@ it('a group of 500 folds, can be searched, redraws by the row and holds still un
   await say[101]('arrived');
   await seeRow(page, 'Guest 101, Arrived');
   expect(await topOf(/^Guest 103, /)).toBe(held);
-  await seeText(page, /^100 here/);
+  await seeText(page, /^100\shere/);
   await touch.send('Input.dispatchTouchEvent', { type: 'touchCancel', touchPoints: [] });
   await see(button(page, 'Arrived, 101 people'));
   expect(await topOf(/^Guest 103, /)).toBeLessThan(held);

@@ -25,19 +25,28 @@ export function Banner({
   action,
 }: BannerProps): ReactElement {
   const { ink, ground } = TONES[tone];
+  const isOneLine = !message;
   return (
-    <View style={[styles.banner, { backgroundColor: useColors()[ground] }]}>
+    <View
+      style={[
+        styles.banner,
+        isOneLine && styles.centered,
+        { backgroundColor: useColors()[ground] },
+      ]}
+    >
       <View style={styles.icon}>
         <Icon glyph={icon} size={18} color={ink} />
       </View>
-      <View style={styles.texts}>
+      <View style={[styles.texts, isOneLine && [styles.line, styles.centered]]}>
         {title ? (
           <Text variant="label" color={ink}>
             {title}
           </Text>
         ) : null}
         {message ? <Text variant="caption">{message}</Text> : null}
-        {action && <Button kind="secondary" compact style={styles.action} {...action} />}
+        {action && (
+          <Button kind="secondary" compact style={!isOneLine && styles.action} {...action} />
+        )}
       </View>
     </View>
   );
@@ -61,5 +70,7 @@ const styles = StyleSheet.create({
   },
   icon: { paddingTop: 1 },
   texts: { flex: 1, gap: 2 },
+  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: space.sm },
+  centered: { alignItems: 'center' },
   action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.sm },
 });

@@ -140,7 +140,8 @@ export const picker = {
     find: 'Find an area',
     none: 'No area by that name.',
     more: (count: number) => `${count} more. Type a name to find them.`,
-    size: (places: string, kilobytes: string) => `${places} places · ${kilobytes} kB`,
+    size: (places: string, kilobytes: string) =>
+      `${places} ${places === '1' ? 'place' : 'places'} · ${kilobytes} kB`,
     saved: 'On this device',
     downloading: 'Downloading…',
     failed: "Couldn't download. Try again.",

@@ -11,6 +11,7 @@ import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
 import { radius, space, themedStyles } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { wrapByCount } from '../../ui/wrap-by-count';
 
 export function LiveCard({ card }: { card: MeetupCard }): ReactElement {
   const styles = useStyles();
@@ -61,7 +62,7 @@ export function LiveCard({ card }: { card: MeetupCard }): ReactElement {
             color={card.awaitsJoining ? 'accent' : 'muted'}
             style={styles.counts}
           >
-            {card.awaitsJoining ? words.entry.home.tapToJoin : card.counts}
+            {card.awaitsJoining ? words.entry.home.tapToJoin : wrapByCount(card.counts)}
           </Text>
         </View>
       </Card>

@@ -49,6 +49,7 @@ export function SettingsScreen(): ReactElement {
         </ListCard>
       </Section>
       <PermissionsSection />
+      <GuestOffers />
       {canChangeServer && <ServerSection />}
       <Section title={words.settings.about}>
         <ListCard>
@@ -72,7 +73,6 @@ export function SettingsScreen(): ReactElement {
           />
         </ListCard>
       </Section>
-      <GuestOffers />
       {(sheet === 'favorite' || sheet === 'recent') && (
         <SavedPlacesSheet kind={sheet} onClose={close} />
       )}

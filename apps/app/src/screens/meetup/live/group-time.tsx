@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../ui/text';
 import { space } from '../../../ui/theme';
+import { wrapByCount } from '../../../ui/wrap-by-count';
 import { BigTime } from '../big-time';
 import { IconLine } from '../icon-line';
 
@@ -38,7 +39,7 @@ export function GroupTime({
       )}
       {mostHere && <Text variant="heading">{mostHere}</Text>}
       <Text variant="caption" color="muted">
-        {counts}
+        {wrapByCount(counts)}
       </Text>
       {caveat && <IconLine icon={CircleDashed} text={caveat} />}
     </View>
