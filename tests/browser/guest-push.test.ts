@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { sealedAlert } from '../../apps/server/src/push/services/message';
 import { startBrowserWorld, untilInstalled } from '../support/browser';
 import { invite } from '../support/invitations';
-import { acceptInvitation, button, see } from '../support/pages';
+import { acceptInvitation, button, see, tap } from '../support/pages';
 
 /** A test's browser has no push service. The server turns this address down, so it calls nobody. */
 function withoutPushService() {
@@ -16,9 +16,10 @@ function withoutPushService() {
   };
   const { showNotification } = ServiceWorkerRegistration.prototype;
   window.raisedByPage = [];
-  ServiceWorkerRegistration.prototype.showNotification = function (title, options) {
+  ServiceWorkerRegistration.prototype.showNotification = async function (title, options) {
     window.raisedByPage.push(options.body);
-    return showNotification.call(this, title, options);
+    await showNotification.call(this, title, options);
+    window.shownByPage = true;
   };
 }
 
@@ -66,11 +67,18 @@ async function pushUnread(world, page) {
   }
 }
 
-const showing = (page) =>
-  page.evaluate(async () => {
-    const notifications = await (await navigator.serviceWorker.ready).getNotifications();
-    return notifications.map(({ body }) => body).sort();
+/** Chromium loses a notification that is still being shown when a page lists them, so none lists. */
+async function recordShownByWorker(page) {
+  const [worker] = page.context().serviceWorkers();
+  const bodies = await worker.evaluateHandle(() => {
+    const shown = [];
+    const show = self.registration.showNotification.bind(self.registration);
+    self.registration.showNotification = (title, options) =>
+      show(title, options).then(() => shown.push(options.body));
+    return shown;
   });
+  return async () => (await bodies.jsonValue()).sort();
+}
 
 it('pushes show with the app closed, and its inbox does not raise them again', async () => {
   const { world, page, mara, id } = await guestWithSavedPlan();
@@ -82,10 +90,9 @@ it('pushes show with the app closed, and its inbox does not raise them again', a
   await page.goto('/health');
   await mara.client.meetups.edit(id, { note: 'Upstairs' });
   await world.advance(DAY - HOUR);
+  const shown = await recordShownByWorker(page);
   await pushUnread(world, page);
-  await expect
-    .poll(() => showing(page))
-    .toEqual([expect.stringMatching(/live/), expect.stringMatching(/note/)]);
+  await expect.poll(shown).toEqual([expect.stringMatching(/live/), expect.stringMatching(/note/)]);
 
   await page.goto(`/meetup/${id}`);
   await see(button(page, 'Join now'));
@@ -94,4 +101,25 @@ it('pushes show with the app closed, and its inbox does not raise them again', a
   const raised = () => page.evaluate(() => window.raisedByPage);
   await expect.poll(raised).toContain('The host changed the time.');
   expect(await raised()).toHaveLength(1);
+});
+
+it('"I\'m leaving" on a notification opens the meetup, joins it and sets off', async () => {
+  const { world, page, mara, id, guests } = await guestWithSavedPlan();
+  await tap(page, 'Back');
+  await world.advance(DAY - HOUR);
+  await mara.client.meetups.joinLive(id);
+  await expect.poll(() => page.evaluate(() => window.shownByPage)).toBe(true);
+
+  // No test can tap the system's notification, so the worker is handed the event.
+  await page
+    .context()
+    .serviceWorkers()[0]
+    .evaluate(async () => {
+      const [notification] = await self.registration.getNotifications();
+      const [{ action }] = notification.actions;
+      const event = new NotificationEvent('notificationclick', { notification, action });
+      self.dispatchEvent(Object.assign(event, { waitUntil: (work) => work.catch(() => {}) }));
+    });
+  await see(button(page, /^Sam, On the way/));
+  await expect.poll(guests).toMatchObject([{ status: 'on_the_way' }]);
 });
