@@ -1,4 +1,5 @@
 import type { Destination } from '@meetup-eta/core';
+import { checksum } from '../checksum';
 import { ROUTED_MODES, type RoutedMode } from '../route-provider';
 import { NO_TIME, packCells } from './cells';
 import { GRID_COUNT } from './layout';
@@ -32,7 +33,7 @@ export function writeField(destination: Destination, grids: Grids): Uint8Array {
     bytes.set(grid, offset);
     offset += grid.length;
   }
-  header.setUint32(AT.checksum, checksum(bytes));
+  header.setUint32(AT.checksum, checksum(bytes.subarray(AT.lat)));
   return bytes;
 }
 
@@ -46,7 +47,7 @@ export function splitField(bytes: Uint8Array): { destination: Destination; packe
   if (version !== VERSION) {
     throw new Error(`This travel-time field has version ${version}; this app reads ${VERSION}.`);
   }
-  if (header.getUint32(AT.checksum) !== checksum(bytes)) {
+  if (header.getUint32(AT.checksum) !== checksum(bytes.subarray(AT.lat))) {
     throw new Error('This travel-time field is damaged or incomplete.');
   }
 
@@ -61,13 +62,4 @@ export function splitField(bytes: Uint8Array): { destination: Destination; packe
   }
   const destination = { lat: header.getFloat64(AT.lat), lon: header.getFloat64(AT.lon) };
   return { destination, packed };
-}
-
-/** FNV-1a. */
-function checksum(bytes: Uint8Array): number {
-  let hash = 0x811c9dc5;
-  for (let index = AT.lat, end = bytes.length; index < end; index++) {
-    hash = Math.imul(hash ^ (bytes[index] as number), 0x01000193);
-  }
-  return hash >>> 0;
 }

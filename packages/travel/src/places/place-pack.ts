@@ -1,5 +1,6 @@
 import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
 import * as z from 'zod';
+import { checksum } from '../checksum';
 import { fromColumns, toColumns } from './pack-columns';
 import type { Place } from './place';
 import type { Steps } from './slices';
@@ -99,11 +100,4 @@ function* framesOf(bytes: Uint8Array): Generator<unknown, void, void> {
     yield JSON.parse(strFromU8(inflateSync(frame)));
     offset = end;
   }
-}
-
-/** FNV-1a. fflate checks nothing on inflating, and a flipped bit could move a place. */
-function checksum(bytes: Uint8Array): number {
-  let hash = 0x811c9dc5;
-  for (let i = 0; i < bytes.length; i++) hash = Math.imul(hash ^ (bytes[i] as number), 0x01000193);
-  return hash >>> 0;
 }
