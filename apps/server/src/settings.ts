@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { isIP } from 'node:net';
 import { homedir } from 'node:os';
 import { resolve } from 'node:path';
@@ -66,7 +67,7 @@ const schema = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://, or be unset for SQLite')
     .optional(),
   TRUST_PROXY: proxies.default(0),
-  WEB_DIR: folder.optional(),
+  WEB_DIR: folder.refine(existsSync, 'must be a folder that exists').optional(),
   LOG_LEVEL: z
     .string()
     .toLowerCase()

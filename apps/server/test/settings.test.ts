@@ -29,6 +29,7 @@ test.each([
   ['TRUST_PROXY', '8787', 'number of proxies'],
   ['TRUST_PROXY', '10.1', 'number of proxies'],
   ['TRUST_PROXY', '0.0.0.0/0', 'number of proxies'],
+  ['WEB_DIR', 'no/such/folder', 'exists'],
   ['METRICS_TOKEN', 'four words with spaces', 'no spaces'],
   ['PHOTON_URL', 'none', 'https://'],
   ['LIMIT_CODE_MISSES', '0', 'whole number'],
