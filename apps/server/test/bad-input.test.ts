@@ -26,6 +26,7 @@ test('a bad meetup is refused with the field at fault, and nothing is made', asy
     [{ destName: ' \u200b' }, 'destName'],
     [{ note: 'x'.repeat(201) }, 'note'],
     [{ mode: 'scheduled' }, 'startsAt'],
+    [{ mode: 'scheduled', startsAt: null }, 'startsAt'],
     [{ mode: 'scheduled', startsAt: '2027-01-09T19:00' }, 'startsAt'],
     [{ timeZone: 'Mars/Olympus' }, 'timeZone'],
     [{ myLat: 51.5 }, 'myLat'],
@@ -35,6 +36,15 @@ test('a bad meetup is refused with the field at fault, and nothing is made', asy
     expect(answer.body.error.message).toContain(culprit);
   }
   expect((await host.me()).meetups).toHaveLength(1);
+});
+
+test('null for what is left out, and an id in capitals, mean the same as the usual forms', async () => {
+  const { host, meetup } = await startLiveMeetup(0);
+  const leftOut = { destAddress: null, title: null, note: null, startsAt: null, timeZone: null };
+  const { timeZone, startsAt } = meetup;
+  const made = ok(await host.call('POST', '/meetups', { ...NOW, ...leftOut }));
+  expect(made.meetup).toMatchObject({ timeZone, startsAt });
+  expect(ok(await host.get({ id: meetup.id.toUpperCase() })).meetup.id).toBe(meetup.id);
 });
 
 test('a body that cannot be read gets a clear error', async () => {

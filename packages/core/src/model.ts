@@ -27,10 +27,13 @@ export const instant = z.codec(isoTime, z.number().min(0).max(LAST_INSTANT), {
   encode: (milliseconds) => new Date(milliseconds).toISOString(),
 });
 
-export const profileId = z.uuid().brand<'ProfileId'>();
+/** Swift, for one, writes these in capitals. */
+const uuid = z.uuid().toLowerCase();
+
+export const profileId = uuid.brand<'ProfileId'>();
 export type ProfileId = z.output<typeof profileId>;
 
-export const meetupId = z.uuid().brand<'MeetupId'>();
+export const meetupId = uuid.brand<'MeetupId'>();
 export type MeetupId = z.output<typeof meetupId>;
 
 export const avatarId = z

@@ -19,8 +19,14 @@ const plan = z.strictObject({
 });
 
 export const newMeetup = plan
-  .extend({ id: meetupId.optional(), mode: meetupMode })
-  .refine(({ mode, startsAt }) => mode === 'now' || startsAt !== undefined, {
+  .extend({
+    id: meetupId.optional(),
+    mode: meetupMode,
+    // Many JSON writers send what is left out as null.
+    startsAt: plan.shape.startsAt.nullable(),
+    timeZone: plan.shape.timeZone.nullable(),
+  })
+  .refine(({ mode, startsAt }) => mode === 'now' || typeof startsAt === 'number', {
     path: ['startsAt'],
     message: 'is needed for a scheduled meetup',
   });
