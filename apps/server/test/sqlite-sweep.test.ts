@@ -1,3 +1,5 @@
+import { readFileSync, renameSync, symlinkSync } from 'node:fs';
+import { join } from 'node:path';
 import { MINUTE } from '@meetup-eta/core';
 import Sqlite from 'better-sqlite3';
 import fc from 'fast-check';
@@ -5,7 +7,8 @@ import { expect, onTestFinished, test, vi } from 'vitest';
 import { databaseFile } from '../src/db/sqlite';
 import { PageGaps } from '../src/db/sqlite-gaps';
 import { ok } from './support/person';
-import { startWithConnection } from './support/sqlite';
+import { startLiveMeetup } from './support/server';
+import { ON_SQLITE, startWithConnection } from './support/sqlite';
 
 const holdsStrays = async (server) => (await server.everythingStored()).includes('STRAY');
 const allRows = (db) => db.prepare('select * from rows order by id').all();
@@ -60,6 +63,12 @@ test('stray copies of deleted rows are wiped for good, and every other row stand
   expect(await holdsStrays(server)).toBe(false);
 });
 
+function churnAndWriteOver(connection) {
+  churn(connection);
+  const [{ log: pages }] = connection.pragma('wal_checkpoint(passive)');
+  connection.exec(`create table ballast as select zeroblob(${pages} * 4096)`);
+}
+
 function byAnotherProgram(connection, use) {
   const other = new Sqlite(connection.name);
   other.pragma('secure_delete = on');
@@ -69,14 +78,7 @@ function byAnotherProgram(connection, use) {
 
 test.each([
   ['were written through the log', churn],
-  [
-    'went through a log that has since been written over',
-    (connection) => {
-      churn(connection);
-      const [{ log: pages }] = connection.pragma('wal_checkpoint(passive)');
-      connection.exec(`create table ballast as select zeroblob(${pages} * 4096)`);
-    },
-  ],
+  ['went through a log that has since been written over', churnAndWriteOver],
   [
     'another program moved out of the log',
     (connection) => {
@@ -103,6 +105,36 @@ test.each([
   ok(await host.call('DELETE', '/me'));
   await server.pass(MINUTE);
   expect(await holdsStrays(server)).toBe(false);
+});
+
+test("another program's count of the log's restarts does not hide one of ours", async () => {
+  const { server, host, meetup, connection } = await startWithConnection();
+  await server.pass(MINUTE);
+  connection.exec('create table ours (x)');
+  const ourCount = readFileSync(`${connection.name}-wal`).readUInt32BE(12);
+  byAnotherProgram(connection, (other) => {
+    for (let count = 0; count <= ourCount; count++) other.pragma('wal_checkpoint(truncate)');
+    other.exec('create table theirs (x)');
+  });
+  ok(await host.act(meetup, 'end'));
+  await server.pass(0);
+
+  churnAndWriteOver(connection);
+  ok(await host.call('DELETE', '/me'));
+  await server.pass(MINUTE);
+  expect(await holdsStrays(server)).toBe(false);
+});
+
+test('a database file that is a link to another is scrubbed too', async () => {
+  const { server, guest } = await startLiveMeetup(1, ON_SQLITE);
+  await server.close();
+  const [link, file] = [databaseFile(server.env.DATA_DIR), join(server.env.DATA_DIR, 'moved.db')];
+  renameSync(link, file);
+  symlinkSync(file, link);
+  await server.open();
+  expect(await server.everythingStored()).toContain('Guest 1');
+  ok(await guest.call('DELETE', '/me'));
+  expect(await server.everythingStored()).not.toContain('Guest 1');
 });
 
 test('a later sweep reads only the pages that were written', async () => {

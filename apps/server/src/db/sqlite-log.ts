@@ -1,8 +1,8 @@
-import { closeSync, openSync, readSync, statSync } from 'node:fs';
+import { closeSync, openSync, readSync, realpathSync, statSync } from 'node:fs';
 import type Sqlite from 'better-sqlite3';
 
 // The layout is that of https://sqlite.org/fileformat2.html, "The Write-Ahead Log".
-const HEADER = { bytes: 32, pageSizeAt: 8, restartsAt: 12 };
+const HEADER = { bytes: 32, pageSizeAt: 8, saltAt: 16 };
 const FRAME_HEADER_BYTES = 24;
 
 /** Every write goes through the log, so whoever empties it can tell which pages have changed. */
@@ -10,12 +10,16 @@ export class WriteAheadLog {
   readonly #file: string;
   /** Their positions in the database file. Unknown once any write has gone by unseen. */
   #written: Set<number> | undefined;
-  /** What the log's header says unless SQLite has begun it again, over writes that we missed. */
-  #restarts: number | undefined;
+  /**
+   * What the log's header says unless SQLite has begun it again, over writes that we missed. Every
+   * restart adds one to the salt, whereas the header's sequence number is each connection's own.
+   */
+  #salt: number | undefined;
   #dataVersion: unknown;
 
   constructor(private readonly connection: Sqlite.Database) {
-    this.#file = `${connection.name}-wal`;
+    // SQLite follows links, and keeps the log beside the file that they lead to.
+    this.#file = `${realpathSync(connection.name)}-wal`;
   }
 
   get size(): number {
@@ -25,9 +29,9 @@ export class WriteAheadLog {
   /** Moves the log into the database. Fails while another process reads or writes it. */
   empty(): boolean {
     if (this.size > 0) {
-      const restarts = this.#noteWritten();
+      const salt = this.#noteWritten();
       const isBusy = this.connection.pragma('wal_checkpoint(truncate)', { simple: true });
-      this.#restarts = isBusy ? restarts : restarts + 1;
+      this.#salt = isBusy ? salt : salt + 1;
       if (isBusy) return false;
     }
     // It changes when another process writes.
@@ -48,7 +52,7 @@ export class WriteAheadLog {
     this.#written = undefined;
   }
 
-  /** Gives the number of restarts in the log's header. */
+  /** Gives the first salt in the log's header. */
   #noteWritten(): number {
     const descriptor = openSync(this.#file, 'r');
     const word = Buffer.alloc(4);
@@ -57,13 +61,13 @@ export class WriteAheadLog {
       return word.readUInt32BE();
     };
     try {
-      const restarts = numberAt(HEADER.restartsAt);
-      if (restarts !== this.#restarts) this.forgetWritten();
+      const salt = numberAt(HEADER.saltAt);
+      if (salt !== this.#salt) this.forgetWritten();
       const [pageSize, end] = [numberAt(HEADER.pageSizeAt), this.size];
       for (let at = HEADER.bytes; this.#written && at < end; at += FRAME_HEADER_BYTES + pageSize) {
         this.#written.add((numberAt(at) - 1) * pageSize);
       }
-      return restarts;
+      return salt;
     } finally {
       closeSync(descriptor);
     }
