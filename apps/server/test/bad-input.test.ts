@@ -47,6 +47,15 @@ test('null for what is left out, and an id in capitals, mean the same as the usu
   expect(ok(await host.get({ id: meetup.id.toUpperCase() })).meetup.id).toBe(meetup.id);
 });
 
+test('a notice is cleared by its id in capitals', async () => {
+  const { host, guest, meetup } = await startLiveMeetup();
+  ok(await host.edit(meetup, { note: 'Side door' }));
+  const ids = (await guest.me()).notices.map(({ id }) => id.toUpperCase());
+  expect(ids).toHaveLength(1);
+  ok(await guest.call('POST', '/me/notices/clear', { ids }));
+  expect((await guest.me()).notices).toEqual([]);
+});
+
 test('a body that cannot be read gets a clear error', async () => {
   const { host } = await startLiveMeetup(0);
   const post = (body, headers) => host.call('POST', '/meetups', body, headers);

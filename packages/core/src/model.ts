@@ -106,7 +106,8 @@ export type View = z.output<typeof view>;
 export const editedPart = z.enum(['destination', 'time', 'title', 'note']);
 export type EditedPart = z.output<typeof editedPart>;
 
-const noticeBase = { id: z.uuid(), meetupId, createdAt: instant };
+export const noticeId = uuid;
+const noticeBase = { id: noticeId, meetupId, createdAt: instant };
 
 /** Something that a member is told once. The device puts it into words. */
 export const notice = z.discriminatedUnion('kind', [

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { MAX_LENGTH } from '../limits';
-import { avatarId, instant, notice, profile, profileId, view } from '../model';
+import { avatarId, instant, notice, noticeId, profile, profileId, view } from '../model';
 import { requiredText } from '../text';
 import type { EndpointTable } from './endpoint';
 
@@ -63,7 +63,7 @@ export const identityEndpoints = {
     method: 'POST',
     path: '/me/notices/clear',
     auth: true,
-    body: z.strictObject({ ids: z.array(z.uuid()).max(500) }),
+    body: z.strictObject({ ids: z.array(noticeId).max(500) }),
   },
   createHandoff: {
     summary: 'Make a single-use ticket that carries this identity to the phone app.',
