@@ -32,6 +32,7 @@ function withoutOwn(statuses: StatusEvent[], subscriber: Subscriber): StatusEven
   return rest;
 }
 
+/** Apart, so that the loop above allocates nothing for the many who hear everything. */
 function without(statuses: StatusEvent[], unwanted: StatusEvent): StatusEvent[] {
   return statuses.filter((each) => each !== unwanted);
 }
